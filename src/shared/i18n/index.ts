@@ -1,0 +1,4 @@
+export * from './core';
+export { useFormatter } from './ui/useFormatter';
+export { useIsLanguageConfirmed, useLanguage } from './ui/useLanguage';
+export { useTranslation } from './ui/useTranslation';
