@@ -1,0 +1,21 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [repositoryRoot];
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...['server', 'screenshots', 'test-results'].map(
+    (name) => new RegExp(`^${path.join(repositoryRoot, name)}/`)
+  ),
+];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'global.css'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
