@@ -1,0 +1,17 @@
+import { formatMoney } from '~/shared/lib';
+
+import { Text, type TextProps } from '../Text';
+
+interface AmountProps extends Omit<TextProps, 'children'> {
+  paise: number;
+  /** Prefixes a positive amount with a plus sign. */
+  isSigned?: boolean;
+}
+
+export function Amount({ paise, isSigned, variant = 'bodyStrong', ...props }: AmountProps) {
+  return (
+    <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit {...props}>
+      {`${isSigned && paise > 0 ? '+' : ''}${formatMoney(paise)}`}
+    </Text>
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { commonMessages, useTranslation } from '~/shared/i18n';
+
+import { Button } from '../Button';
+import { Dialog } from '../Overlay/Dialog';
+import { Text } from '../Text';
+import { answerConfirm, useConfirmStore } from './confirm';
+
+export function ConfirmDialog() {
+  const t = useTranslation(commonMessages);
+  const request = useConfirmStore((state) => state.request);
+  if (!request) return null;
+  return (
+    <Dialog title={request.title} onDismiss={() => answerConfirm(false)}>
+      <Text color="secondary">{request.message}</Text>
+      <View className="gap-2 pt-3">
+        <Button
+          label={request.confirmLabel}
+          variant={request.isDestructive ? 'danger' : 'primary'}
+          onPress={() => answerConfirm(true)}
+        />
+        <Button
+          label={request.cancelLabel ?? t('back')}
+          variant="text"
+          onPress={() => answerConfirm(false)}
+        />
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { Pressable } from '../Pressable';
+import { Text } from '../Text';
+
+const ICONS = {
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+} as const;
+
+interface OptionRowProps {
+  role: keyof typeof ICONS;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+  isChecked: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** A radio button or checkbox whose whole row is the touch target. */
+export function OptionRow({
+  role,
+  label,
+  description,
+  leading,
+  isChecked,
+  isDisabled,
+  onPress,
+}: OptionRowProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      pressedScale={0.99}
+      style={{ opacity: isDisabled ? 0.5 : 1 }}
+      className="min-h-[52px] flex-row items-center gap-3 border-b border-border py-2">
+      {leading}
+      <View className="flex-1">
+        <Text variant={isChecked || description ? 'bodyStrong' : 'body'}>{label}</Text>
+        {description ? (
+          <Text variant="caption" color="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <Icon
+        name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
+        size={24}
+        color={isChecked ? 'primary' : 'outline'}
+      />
+    </Pressable>
+  );
+}

@@ -1,0 +1,18 @@
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { commonMessages, useTranslation } from '~/shared/i18n';
+
+import { useSingleFlight } from '../hooks/useSingleFlight';
+
+/** Returns a single-flight submit function. If `save` rejects, a toast says so and the input stays. */
+export function useFormSubmit<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  save: (values: Output) => unknown
+): () => Promise<void> {
+  const t = useTranslation(commonMessages);
+  const [submit] = useSingleFlight(
+    () => form.handleSubmit((values) => save(values))(),
+    t('saveFailed')
+  );
+  return submit;
+}
