@@ -9,7 +9,7 @@ from pydantic.alias_generators import to_camel
 MAX_AMOUNT_PAISE = 10_000_000_000
 MAX_QUANTITY_MILLI = 99_999_999
 MAX_SAFE_INTEGER = 2**53 - 1
-NO_NUL_PATTERN = r"^[^\u0000]*$"
+NO_NUL_PATTERN = r"^[^\x00]*$"
 
 
 class Schema(BaseModel):

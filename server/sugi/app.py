@@ -1,0 +1,79 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from sugi.auth.router import router as auth_router
+from sugi.auth.tokens import TokenCodec
+from sugi.body_limit import BodyLimitMiddleware
+from sugi.database import create_database_engine
+from sugi.dependencies import Resources
+from sugi.devices.router import router as devices_router
+from sugi.error_handlers import add_error_handlers
+from sugi.errors import ErrorResponse
+from sugi.health.router import router as health_router
+from sugi.live.listener import ChangeListener
+from sugi.live.router import router as live_router
+from sugi.members.router import router as members_router
+from sugi.senders import MailSender, SmsSender
+from sugi.settings import Settings
+from sugi.shops.router import router as shops_router
+from sugi.sync.router import router as sync_router
+
+ROUTERS = (
+    sync_router,
+    live_router,
+    auth_router,
+    shops_router,
+    members_router,
+    devices_router,
+    health_router,
+)
+GZIP_LEVEL = 1
+
+
+def create_api() -> FastAPI:
+    """Build the routes and middleware, without resources. Enough to derive the OpenAPI file."""
+    app = FastAPI(
+        title="Sugi",
+        version="1.0.0",
+        docs=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        lifespan=manage_resources,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    return app
+
+
+def create_app(*, settings: Settings, sms_sender: SmsSender, mail_sender: MailSender) -> FastAPI:
+    app = create_api()
+    engine = create_database_engine(settings)
+    app.state.resources = Resources(
+        settings=settings,
+        sms_sender=sms_sender,
+        mail_sender=mail_sender,
+        token_codec=TokenCodec(settings.token_secret.get_secret_value()),
+        engine=engine,
+        create_session=async_sessionmaker(engine, expire_on_commit=False),
+        change_listener=ChangeListener(settings.database_url),
+    )
+    return app
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    resources: Resources = app.state.resources
+    async with resources.change_listener.run():
+        yield
+    await resources.engine.dispose()

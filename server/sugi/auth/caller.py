@@ -1,0 +1,80 @@
+"""Check of an access token's member and device against the database."""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sugi.auth.tokens import AccessClaims
+from sugi.devices.models import DeviceRow
+from sugi.errors import ApiError, ErrorCode
+from sugi.members.models import MemberRow
+from sugi.members.schemas import Role
+from sugi.shops.models import ShopRow
+
+SELECT_CALLER = (
+    select(
+        ShopRow.change_counter,
+        ShopRow.sync_epoch,
+        MemberRow.role,
+        DeviceRow.letter,
+        DeviceRow.token_version,
+        DeviceRow.last_sync_at,
+    )
+    .join_from(ShopRow, MemberRow)
+    .join_from(MemberRow, DeviceRow)
+    .where(ShopRow.shop_id == bindparam("shop_id"), DeviceRow.id == bindparam("device_id"))
+)
+SELECT_CALLER_AND_LOCK_SHOP = SELECT_CALLER.with_for_update(of=ShopRow, key_share=True)
+
+
+@dataclass(frozen=True)
+class Caller:
+    """The member and device behind a request, and the sync state of their shop."""
+
+    shop_id: str
+    member_id: str
+    device_id: str
+    device_letter: str
+    role: Role
+    is_revoked: bool
+    last_sync_at: datetime | None
+    change_counter: int
+    sync_epoch: str
+
+
+async def load_caller(
+    session: AsyncSession, claims: AccessClaims, *, should_lock_shop: bool = False
+) -> Caller:
+    """Load the caller, revoked or not.
+
+    Signing a device out, removing its member and signing another member in on it all increment
+    its `token_version`, so that one comparison covers the member and the device.
+    """
+    statement = SELECT_CALLER_AND_LOCK_SHOP if should_lock_shop else SELECT_CALLER
+    parameters = {"shop_id": claims.shop_id, "device_id": claims.device_id}
+    row = (await session.execute(statement, parameters)).one_or_none()
+    # Both happen after a database restore. The phone keeps its data on invalid_token.
+    if row is None or claims.token_version > row.token_version:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "The token's device is unknown.")
+    return Caller(
+        shop_id=claims.shop_id,
+        member_id=claims.member_id,
+        device_id=claims.device_id,
+        device_letter=row.letter,
+        role=Role(row.role),
+        is_revoked=claims.token_version < row.token_version,
+        last_sync_at=row.last_sync_at,
+        change_counter=row.change_counter,
+        sync_epoch=row.sync_epoch,
+    )
+
+
+async def authenticate_caller(
+    session: AsyncSession, claims: AccessClaims, *, should_lock_shop: bool = False
+) -> Caller:
+    caller = await load_caller(session, claims, should_lock_shop=should_lock_shop)
+    if caller.is_revoked:
+        raise ApiError(ErrorCode.ACCESS_REVOKED, "The member or the device was removed.")
+    return caller

@@ -1,0 +1,122 @@
+"""The one write path for records."""
+
+from collections.abc import Mapping, Sequence
+
+from pydantic_core import to_json
+from sqlalchemy import text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.records.base import MutableRecord, RecordKey
+from sugi.records.conflicts import resolve_conflicts
+from sugi.records.queries import load_corrections, load_mutation_keys
+from sugi.records.references import get_corrected_key
+from sugi.records.schemas import SyncRecord, record_adapter
+from sugi.records.sums import compute_sum_deltas
+from sugi.shops.changes import CHANGE_CHANNEL
+
+# One round trip for any number of records. Each row set is one JSON parameter.
+WRITE_CHANGES = text("""
+    WITH shop AS (
+        UPDATE shops SET change_counter = change_counter + :record_count
+        WHERE shop_id = :shop_id
+        RETURNING shop_id, change_counter
+    ), written_records AS (
+        INSERT INTO records (shop_id, id, type, change_number, device_letter, target_id, body)
+        SELECT shop_id, id, type, change_counter - :record_count + ordinal, letter, target_id, body
+        FROM shop, json_to_recordset(:records)
+            AS (id uuid, type text, ordinal int, letter text, target_id uuid, body text)
+        ON CONFLICT (shop_id, id, type) DO UPDATE
+        SET change_number = excluded.change_number,
+            device_letter = excluded.device_letter,
+            body = excluded.body
+    ), written_mutations AS (
+        INSERT INTO mutations (shop_id, mutation_id, record_id, record_type)
+        SELECT shop_id, mutation_id, record_id, record_type
+        FROM shop, json_to_recordset(:mutations)
+            AS (mutation_id uuid, record_id uuid, record_type text)
+        ON CONFLICT DO NOTHING
+    ), written_sums AS (
+        INSERT INTO sums (shop_id, subject_id, kind, value, change_number)
+        SELECT shop_id, subject_id, kind, delta, change_counter
+        FROM shop, json_to_recordset(:sum_deltas) AS (subject_id uuid, kind text, delta bigint)
+        ON CONFLICT (shop_id, subject_id, kind) DO UPDATE
+        SET value = sums.value + excluded.value, change_number = excluded.change_number
+    )
+    SELECT pg_notify(:channel, shop_id::text) FROM shop
+""")
+
+
+async def store_records(
+    session: AsyncSession,
+    *,
+    shop_id: str,
+    records: Sequence[SyncRecord],
+    stored_bodies: Mapping[RecordKey, str],
+) -> None:
+    """Write `records`, whose references must resolve, and update the sums. Does not commit.
+
+    `stored_bodies` is the result of `load_bodies`, called while holding the shop's lock.
+    """
+    winners = resolve_conflicts(
+        records,
+        stored_bodies=stored_bodies,
+        stored_mutation_keys=await load_mutation_keys(session, shop_id, records),
+        server_time=to_epoch_milliseconds(get_current_time()),
+    )
+    if not winners:
+        return
+
+    related = await load_related_records(session, shop_id, winners, stored_bodies)
+    record_rows = [
+        build_record_row(record, ordinal) for ordinal, record in enumerate(winners.values(), 1)
+    ]
+    mutation_rows = [
+        {"mutation_id": record.mutation_id, "record_id": record.id, "record_type": record.type}
+        for record in records
+        if isinstance(record, MutableRecord)
+    ]
+    sum_rows = [
+        {"subject_id": subject_id, "kind": kind, "delta": delta}
+        for (kind, subject_id), delta in compute_sum_deltas(related, winners).items()
+    ]
+    parameters = {
+        "shop_id": shop_id,
+        "channel": CHANGE_CHANNEL,
+        "record_count": len(record_rows),
+        "records": to_json(record_rows).decode(),
+        "mutations": to_json(mutation_rows).decode(),
+        "sum_deltas": to_json(sum_rows).decode(),
+    }
+    await session.execute(WRITE_CHANGES, parameters)
+
+
+async def load_related_records(
+    session: AsyncSession,
+    shop_id: str,
+    winners: Mapping[RecordKey, SyncRecord],
+    stored_bodies: Mapping[RecordKey, str],
+) -> dict[RecordKey, SyncRecord]:
+    """Load the `related` argument of `compute_sum_deltas`."""
+    corrected_keys = {key for key in map(get_corrected_key, winners.values()) if key}
+    related = {
+        key: record_adapter.validate_json(stored_bodies[key])
+        for key in corrected_keys.union(winners)
+        if key in stored_bodies
+    }
+    corrected_ids = {record_id for _, record_id in corrected_keys}
+    for correction in await load_corrections(session, shop_id, corrected_ids):
+        related[correction.key] = correction
+    return related
+
+
+def build_record_row(record: SyncRecord, ordinal: int) -> dict[str, object]:
+    corrected_key = get_corrected_key(record)
+    return {
+        "id": record.id,
+        "type": record.type,
+        "ordinal": ordinal,
+        "letter": record.device_letter,
+        "target_id": corrected_key[1] if corrected_key else None,
+        "body": record.model_dump_json(),
+    }

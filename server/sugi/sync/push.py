@@ -1,0 +1,81 @@
+"""POST /sync/push: validate every record, then store all of them or none."""
+
+from collections.abc import Sequence
+
+from pydantic import BaseModel, ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sugi.auth.caller import Caller
+from sugi.members.schemas import Role
+from sugi.records.queries import load_bodies, load_mutation_keys
+from sugi.records.schemas import SyncRecord, record_adapter
+from sugi.records.store import store_records
+from sugi.records.totals import has_consistent_totals
+from sugi.schemas import Id
+from sugi.sync.checks import check_references, check_staff_permissions
+from sugi.sync.errors import PushRejectedError
+from sugi.sync.schemas import RecordRejection, RejectionCode
+
+
+class IdentifiedObject(BaseModel):
+    id: Id
+
+
+async def apply_push(
+    session: AsyncSession, *, caller: Caller, raw_records: Sequence[object]
+) -> None:
+    """Store `raw_records` or raise PushRejectedError. The transaction must hold the shop's lock."""
+    records, rejection_codes = parse_records(raw_records)
+    stored_bodies = await load_bodies(session, caller.shop_id, records.values())
+
+    if caller.role is Role.STAFF:
+        mutation_keys = await load_mutation_keys(session, caller.shop_id, records.values())
+        rejection_codes.update(
+            check_staff_permissions(
+                records,
+                caller=caller,
+                stored_keys=stored_bodies.keys(),
+                stored_mutation_keys=mutation_keys,
+            )
+        )
+        records = {index: records[index] for index in records if index not in rejection_codes}
+    rejection_codes.update(
+        check_references(records, shop_id=caller.shop_id, stored_bodies=stored_bodies)
+    )
+
+    if rejection_codes:
+        raise PushRejectedError(
+            [
+                RecordRejection(index=index, id=find_record_id(raw_records[index]), code=code)
+                for index, code in sorted(rejection_codes.items())
+            ]
+        )
+    await store_records(
+        session, shop_id=caller.shop_id, records=list(records.values()), stored_bodies=stored_bodies
+    )
+
+
+def parse_records(
+    raw_records: Sequence[object],
+) -> tuple[dict[int, SyncRecord], dict[int, RejectionCode]]:
+    """Return the valid records and the rejection codes of the others, both by request index."""
+    records: dict[int, SyncRecord] = {}
+    rejection_codes: dict[int, RejectionCode] = {}
+    for index, raw_record in enumerate(raw_records):
+        try:
+            record = record_adapter.validate_python(raw_record, by_name=False)
+        except ValidationError:
+            rejection_codes[index] = RejectionCode.INVALID_RECORD
+            continue
+        if has_consistent_totals(record):
+            records[index] = record
+        else:
+            rejection_codes[index] = RejectionCode.INCONSISTENT_TOTALS
+    return records, rejection_codes
+
+
+def find_record_id(raw_record: object) -> str | None:
+    try:
+        return IdentifiedObject.model_validate(raw_record).id
+    except ValidationError:
+        return None

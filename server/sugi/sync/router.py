@@ -1,0 +1,53 @@
+from datetime import timedelta
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from sugi.auth.caller import authenticate_caller
+from sugi.auth.dependencies import AccessClaimsDependency
+from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.dependencies import ResourcesDependency, SessionDependency
+from sugi.devices.service import update_last_sync
+from sugi.errors import ErrorResponse
+from sugi.schemas import MAX_SAFE_INTEGER
+from sugi.sync.pull import render_pull_response
+from sugi.sync.push import apply_push
+from sugi.sync.schemas import PullResponse, PushRejectedResponse, PushRequest, PushResponse
+
+LAST_SYNC_RESOLUTION = timedelta(minutes=1)
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+
+@router.post("/push", responses={422: {"model": PushRejectedResponse | ErrorResponse}})
+async def push_records(
+    body: PushRequest, claims: AccessClaimsDependency, session: SessionDependency
+) -> PushResponse:
+    caller = await authenticate_caller(session, claims, should_lock_shop=True)
+    await apply_push(session, caller=caller, raw_records=body.records)
+    await session.commit()
+    return PushResponse(
+        sync_epoch=caller.sync_epoch, server_time=to_epoch_milliseconds(get_current_time())
+    )
+
+
+@router.get("/pull", response_model=PullResponse)
+async def pull_records(
+    since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)],
+    claims: AccessClaimsDependency,
+    session: SessionDependency,
+    resources: ResourcesDependency,
+) -> Response:
+    # The change counter, the records and the sums must come from one snapshot.
+    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    caller = await authenticate_caller(session, claims)
+    content = await render_pull_response(
+        session, caller=caller, since=since, renewed_token=resources.token_codec.renew_token(claims)
+    )
+    await session.commit()
+
+    last_sync_at = caller.last_sync_at
+    if last_sync_at is None or get_current_time() - last_sync_at >= LAST_SYNC_RESOLUTION:
+        await update_last_sync(session, shop_id=caller.shop_id, device_id=caller.device_id)
+        await session.commit()
+    return Response(content, media_type="application/json")
