@@ -1,0 +1,7 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/shared/api/generated',
+  plugins: ['@hey-api/typescript', { name: 'zod', requests: false, responses: false }],
+});
