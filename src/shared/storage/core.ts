@@ -1,0 +1,14 @@
+export { catalogueTables, type Catalogue } from './catalogue';
+export { clearShopData } from './clearShopData';
+export * from './definitions';
+export type { RecordEffect } from './history';
+export { openShopStore, type ShopStoreOptions } from './openShopStore';
+export type { SyncState, UnsentRecord } from './Outbox';
+export type { Projection, RecordChange, ServerSums } from './Projection';
+export * from './readHistory';
+export * from './records';
+export type { ShopState } from './shopState';
+export type { ShopStore } from './ShopStore';
+export { STORAGE_KEY_PREFIX } from './storageKeys';
+export type { ReadonlyTable } from './Table';
+export type { Transaction } from './Transaction';

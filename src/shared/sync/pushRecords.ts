@@ -1,0 +1,58 @@
+import type { ApiClient, RejectionCode, Session, SyncRecord } from '~/shared/api';
+
+import { requestPush } from './syncRequests';
+
+const MAX_PUSH_RECORD_COUNT = 500;
+/** In characters of JSON. Well under the server's 2 MB, so that a slow connection finishes. */
+const MAX_PUSH_LENGTH = 300_000;
+
+export interface PushResult {
+  storedRecords: SyncRecord[];
+  rejections: Map<SyncRecord, RejectionCode>;
+}
+
+/** Staff may push only their own records; the rest wait for their author or the owner. */
+export function canPushRecord(session: Session, record: SyncRecord): boolean {
+  return session.role === 'owner' || record.authorId === session.memberId;
+}
+
+/** Pushes `records` in order, and reports the result of each batch before sending the next. */
+export async function pushRecords(
+  client: ApiClient,
+  records: readonly SyncRecord[],
+  handleResult: (result: PushResult) => Promise<void>
+): Promise<void> {
+  for (const batch of splitIntoPushBatches(records)) {
+    await handleResult(await pushBatch(client, batch));
+  }
+}
+
+/** Withholds rejected records and resends the rest, until the server stores a request. */
+async function pushBatch(client: ApiClient, batch: SyncRecord[]): Promise<PushResult> {
+  const rejections = new Map<SyncRecord, RejectionCode>();
+  let records = batch;
+  while (records.length > 0) {
+    const newRejections = await requestPush(client, records);
+    if (newRejections.size === 0) break;
+    newRejections.forEach((code, record) => rejections.set(record, code));
+    records = records.filter((record) => !newRejections.has(record));
+  }
+  return { storedRecords: records, rejections };
+}
+
+function splitIntoPushBatches(records: readonly SyncRecord[]): SyncRecord[][] {
+  const batches: SyncRecord[][] = [];
+  let batchLength = 0;
+  for (const record of records) {
+    const recordLength = JSON.stringify(record).length;
+    const batch = batches.at(-1);
+    batchLength += recordLength;
+    if (batch && batch.length < MAX_PUSH_RECORD_COUNT && batchLength <= MAX_PUSH_LENGTH) {
+      batch.push(record);
+    } else {
+      batches.push([record]);
+      batchLength = recordLength;
+    }
+  }
+  return batches;
+}
