@@ -1,0 +1,4 @@
+export * from './buildBillRecords';
+export * from './buildRecords';
+export * from './buildSyncRecords';
+export * from './createTestShop';

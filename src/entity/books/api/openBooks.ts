@@ -1,0 +1,17 @@
+import { billNumberProjection } from '~/entity/bill/core';
+import { ledgerProjection } from '~/entity/ledger/core';
+import { stockProjection } from '~/entity/product/core';
+import { dailyTotalsProjection } from '~/entity/report/core';
+import { openShopStore, type ShopStore, type ShopStoreOptions } from '~/shared/storage/core';
+
+const projections = [
+  ledgerProjection,
+  stockProjection,
+  dailyTotalsProjection,
+  billNumberProjection,
+];
+
+/** Opens a shop's store with every entity's projection. */
+export function openBooks(options: ShopStoreOptions): Promise<ShopStore> {
+  return openShopStore(options, projections);
+}

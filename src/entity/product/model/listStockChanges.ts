@@ -1,0 +1,26 @@
+import type { ImmutableRecord } from '~/shared/storage/core';
+
+export interface StockChange {
+  productId: string;
+  batchId: string;
+  /** Negative when stock leaves the shop. */
+  quantityMilli: number;
+}
+
+/** Returns what `record` does to stock, as long as it is not revoked. */
+export function listStockChanges(record: ImmutableRecord): StockChange[] {
+  switch (record.type) {
+    case 'stockMovement':
+      return [record];
+    case 'salesReturn':
+      return record.lines;
+    case 'bill':
+      return record.lines.map(({ productId, batchId, quantityMilli }) => ({
+        productId,
+        batchId,
+        quantityMilli: -quantityMilli,
+      }));
+    default:
+      return [];
+  }
+}
