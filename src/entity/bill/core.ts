@@ -6,3 +6,12 @@ export {
 export * from './model/computeBillTotals';
 export * from './model/createBillRecord';
 export * from './model/formatBillNumber';
+export { getBillBalance } from './api/getBillBalance';
+export { readBill, type BillDetails, type BillKey } from './api/readBill';
+export { readRecentBills } from './api/readRecentBills';
+export { billMessages } from './locales';
+export type { BillBalance, BillEntry, BillStatus } from './model/billStatus';
+export { getBillPath } from './model/getBillPath';
+export { getBillTitle, type BillTitle } from './model/getBillTitle';
+export { groupTaxByRate, sumTax, type TaxGroup } from './model/groupTaxByRate';
+export { listBillEntries } from './model/listBillEntries';
