@@ -1,6 +1,1 @@
-const path = require('node:path');
-
-module.exports = {
-  ...require('../tailwind.config'),
-  content: [path.join(__dirname, '../src/**/*.{ts,tsx}')],
-};
+module.exports = require('../tailwind.config');

@@ -1,6 +1,8 @@
 import * as Sentry from '@sentry/react-native';
 import { AxiosError, AxiosHeaders } from 'axios';
 
+import { ApiError } from '~/shared/api';
+
 import { createSentryReporter } from '../native/createSentryReporter';
 
 const DSN = 'https://publickey@sentry.example.com/1';
@@ -50,6 +52,12 @@ test('the event of a failed sync holds its cause and no name, phone, amount or t
 
   expect(envelopes).toContain('Request failed with status code 500');
   expect(listLeaks(envelopes)).toEqual([]);
+});
+
+test('the event of an ApiError keeps its route and code', async () => {
+  const error = new ApiError('POST /sync/push', 'service_unavailable', { status: 503 });
+
+  expect(await captureEnvelopes(error)).toContain('/sync/push failed: code=service_unavailable');
 });
 
 test('a message that quotes a record is removed, also from the cause', async () => {

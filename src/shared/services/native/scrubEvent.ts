@@ -1,11 +1,14 @@
 import type { ErrorEvent, Exception } from '@sentry/react-native';
 
-/** Axios's own messages, and snake_case error codes. Any other text can quote a record. */
-const SAFE_MESSAGE =
-  /^(Network Error|timeout of \d+ms exceeded|Request failed with status code \d{3}|[a-z]+(_[a-z]+)+)$/;
+/** The messages of axios and of ApiError. Any other text can quote a record. */
+const SAFE_MESSAGE_PATTERNS = [
+  /^(Network Error|timeout of \d+ms exceeded|Request failed with status code \d{3})$/,
+  /^[A-Z]+ [/a-z]+ failed: code=[a-z_]+, status=(\d{3}|none)$/,
+];
 
 function scrubException({ type, value = '', stacktrace, mechanism }: Exception): Exception {
-  return { type, value: SAFE_MESSAGE.test(value) ? value : '[removed]', stacktrace, mechanism };
+  const isSafe = SAFE_MESSAGE_PATTERNS.some((pattern) => pattern.test(value));
+  return { type, value: isSafe ? value : '[removed]', stacktrace, mechanism };
 }
 
 /** Rebuilds `event` from an allowlist, so a field that a later SDK adds is dropped by default. */

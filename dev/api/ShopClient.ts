@@ -1,0 +1,69 @@
+import type { AxiosInstance } from 'axios';
+
+import type {
+  PullResponse,
+  Session,
+  ShopCreateRequest,
+  SignInResponse,
+  SyncRecord,
+} from '~/shared/api';
+import type { RecordInput } from '~/shared/storage/core';
+
+import { buildSyncRecords } from '../factories';
+import type { DevApi } from './DevApi';
+
+const PUSH_RECORD_COUNT = 500;
+
+type RecordOfType<Type> = Extract<SyncRecord, { type: Type }>;
+
+/** One member's signed-in device, seen from Node. */
+export class ShopClient {
+  readonly accessToken: string;
+  readonly session: Session;
+  readonly http: AxiosInstance;
+
+  constructor(
+    readonly api: DevApi,
+    { accessToken, session }: SignInResponse
+  ) {
+    if (!session) throw new Error('The sign-in result has no session: the number has no shop');
+    this.accessToken = accessToken;
+    this.session = session;
+    this.http = api.createClient(accessToken);
+  }
+
+  /** Completes the setup for a number whose sign-in returned `isNewShop`. */
+  static async createShop(api: DevApi, signIn: SignInResponse, details: ShopCreateRequest) {
+    const client = api.createClient(signIn.accessToken);
+    const response = await client.post<SignInResponse>('/shops', details);
+    return new ShopClient(api, response.data);
+  }
+
+  async pushRecords(records: readonly SyncRecord[]): Promise<void> {
+    for (let offset = 0; offset < records.length; offset += PUSH_RECORD_COUNT) {
+      await this.http.post('/sync/push', {
+        records: records.slice(offset, offset + PUSH_RECORD_COUNT),
+      });
+    }
+  }
+
+  /** Pushes factory output as this member, recorded in the given order just before now. */
+  async saveRecords(inputs: readonly RecordInput[]): Promise<void> {
+    await this.pushRecords(buildSyncRecords(this.session, inputs, Date.now() - inputs.length));
+  }
+
+  /** Returns the server's records of one type. */
+  async pullRecords<Type extends SyncRecord['type']>(type: Type): Promise<RecordOfType<Type>[]> {
+    const records: SyncRecord[] = [];
+    for (let since = 0, hasMore = true; hasMore;) {
+      const { data } = await this.http.get<PullResponse>('/sync/pull', { params: { since } });
+      records.push(...data.records);
+      ({ cursor: since, hasMore } = data);
+    }
+    return records.filter((record): record is RecordOfType<Type> => record.type === type);
+  }
+
+  async addStaff(phone: string, name: string): Promise<void> {
+    await this.http.post('/members', { phone, name });
+  }
+}

@@ -1,0 +1,48 @@
+import { randomInt } from 'node:crypto';
+
+import type { ShopCreateRequest } from '~/shared/api';
+
+import type { DevApi } from '../../dev/api/DevApi';
+import { SAMPLE_SHOP_DETAILS } from '../../dev/api/sampleShopDetails';
+import { ShopClient } from '../../dev/api/ShopClient';
+import { buildBatch, buildCustomer, buildProduct, buildStockMovement } from '../../dev/factories';
+
+/** Returns a random E.164 number. Only the dev server's fake sender ever receives it. */
+export function createPhoneNumber(): string {
+  return `+918${randomInt(100_000_000, 1_000_000_000)}`;
+}
+
+export class ShopFactory {
+  constructor(private readonly api: DevApi) {}
+
+  /** Creates a shop that holds only its four categories. Returns the owner's device, letter O. */
+  async createShop(details: Partial<ShopCreateRequest> = {}): Promise<ShopClient> {
+    const phone = details.phone ?? createPhoneNumber();
+    return ShopClient.createShop(this.api, await this.api.signIn(phone), {
+      ...SAMPLE_SHOP_DETAILS,
+      phone,
+      ...details,
+    });
+  }
+
+  /** Creates a shop with one product (₹100 plus 18% GST), one batch of 10 and one customer. */
+  async createStockedShop(details: Partial<ShopCreateRequest> = {}) {
+    const owner = await this.createShop(details);
+    const [shop] = await owner.pullRecords('shop');
+    const [category] = await owner.pullRecords('category');
+    if (!shop || !category) throw new Error('POST /shops stored no shop or no category record');
+
+    const product = buildProduct({ categoryId: category.id });
+    const batch = buildBatch({ productId: product.id });
+    const customer = buildCustomer();
+    await owner.saveRecords([product, batch, buildStockMovement(batch), customer]);
+    return { owner, shop, category, product, batch, customer };
+  }
+
+  /** Adds a staff member to the shop of `owner`, and returns that member's device. */
+  async createStaff(owner: ShopClient, name = 'सचिन'): Promise<ShopClient> {
+    const phone = createPhoneNumber();
+    await owner.addStaff(phone, name);
+    return new ShopClient(this.api, await this.api.signIn(phone));
+  }
+}
