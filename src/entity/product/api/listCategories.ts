@@ -1,0 +1,19 @@
+import type { CategoryRecord } from '~/shared/api';
+import type { ShopStore } from '~/shared/storage/core';
+
+import { compareCategories } from '../model/category';
+import { getInventory } from './getInventory';
+
+/** Returns the number of products in `categoryId`, archived ones included. */
+export function countCategoryProducts(store: ShopStore, categoryId: string): number {
+  const products = Array.from(getInventory(store).productsById.values());
+  return products.filter(({ product }) => product.categoryId === categoryId).length;
+}
+
+/** Returns the categories in display order. A deleted one is listed while it has products. */
+export function listCategories(store: ShopStore): CategoryRecord[] {
+  return store.catalogue.category
+    .list()
+    .filter(({ id, isDeleted }) => !isDeleted || countCategoryProducts(store, id) > 0)
+    .sort(compareCategories);
+}

@@ -1,0 +1,40 @@
+import { defineMessages } from '~/shared/i18n/core';
+
+export const messages = defineMessages({
+  en: {
+    priceWithGst: '{{price}} with GST',
+    pricePlusGst: '{{price}} + {{gstRate}}% GST',
+    priceWithoutGst: '{{price}} · No GST',
+    batch: 'Batch {{batchNumber}}',
+    noBatchNumber: 'No batch number',
+    expiresToday: 'Expires today',
+    daysLeft: { one: '1 day left', other: '{{count}} days left' },
+    expiredStock: 'Expired stock',
+    notFoundTitle: 'This product is not here',
+    notFoundMessage: 'It may have been deleted on another phone.',
+  },
+  mr: {
+    priceWithGst: '{{price}} GST सह',
+    pricePlusGst: '{{price}} + {{gstRate}}% GST',
+    priceWithoutGst: '{{price}} · GST नाही',
+    batch: 'बॅच {{batchNumber}}',
+    noBatchNumber: 'बॅच नंबर नाही',
+    expiresToday: 'आज शेवटचा दिवस',
+    daysLeft: { one: '1 दिवस उरला', other: '{{count}} दिवस उरले' },
+    expiredStock: 'मुदतबाह्य साठा',
+    notFoundTitle: 'हा माल सापडला नाही',
+    notFoundMessage: 'तो दुसऱ्या फोनवरून हटवला असेल.',
+  },
+  hi: {
+    priceWithGst: '{{price}} GST सहित',
+    pricePlusGst: '{{price}} + {{gstRate}}% GST',
+    priceWithoutGst: '{{price}} · GST नहीं',
+    batch: 'बैच {{batchNumber}}',
+    noBatchNumber: 'बैच नंबर नहीं',
+    expiresToday: 'आज आखिरी दिन',
+    daysLeft: { one: '1 दिन बचा', other: '{{count}} दिन बचे' },
+    expiredStock: 'एक्सपायर स्टॉक',
+    notFoundTitle: 'यह माल नहीं मिला',
+    notFoundMessage: 'शायद इसे दूसरे फोन से हटाया गया है।',
+  },
+});
