@@ -12,6 +12,7 @@ from sugi.settings import Settings
 from tests.support.api import Api, SignedInDevice
 from tests.support.catalogue import Catalogue, push_catalogue
 from tests.support.database import create_temporary_database
+from tests.support.process import ServerProcess, start_server_process
 
 
 @pytest.fixture(scope="session")
@@ -77,3 +78,9 @@ def staff(api: Api, owner: SignedInDevice) -> SignedInDevice:
 @pytest.fixture
 def catalogue(owner: SignedInDevice) -> Catalogue:
     return push_catalogue(owner)
+
+
+@pytest.fixture(scope="module")
+def server_process(settings: Settings) -> Iterator[ServerProcess]:
+    with start_server_process(settings) as server:
+        yield server

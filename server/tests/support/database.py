@@ -4,6 +4,8 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from urllib.parse import urlsplit
 
+import psycopg
+
 from dev.database import create_database_if_missing, drop_database
 from sugi.migrate import migrate_database
 
@@ -27,3 +29,11 @@ def create_temporary_database() -> Iterator[str]:
         create_database_if_missing(database_url)
         migrate_database(database_url)
         yield database_url
+
+
+def terminate_connections(database: psycopg.Connection) -> None:
+    """End every other connection to the test database, as a restart of PostgreSQL would."""
+    database.execute("""
+        SELECT pg_terminate_backend(pid, timeout => 10000) FROM pg_stat_activity
+        WHERE datname = current_database() AND pid <> pg_backend_pid()
+    """)
