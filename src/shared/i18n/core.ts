@@ -5,4 +5,4 @@ export { createTranslator, type Translator, type TranslatorOf } from './model/cr
 export { defineMessages, type Catalog, type Messages } from './model/defineMessages';
 export { isLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from './model/language';
 export { getLanguage } from './model/languageStore';
-export { previewLanguage, restoreLanguage, saveLanguage } from './model/languageStorage';
+export { previewLanguage, restoreLanguage } from './model/languageStorage';

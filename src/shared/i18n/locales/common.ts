@@ -33,6 +33,7 @@ export const commonMessages = defineMessages({
     staff: 'Staff',
     state: 'State',
     address: 'Address',
+    language: 'Language',
     mobileNumber: 'Mobile number',
   },
   mr: {
@@ -67,6 +68,7 @@ export const commonMessages = defineMessages({
     staff: 'कर्मचारी',
     state: 'राज्य',
     address: 'पत्ता',
+    language: 'भाषा',
     mobileNumber: 'मोबाईल नंबर',
   },
   hi: {
@@ -101,6 +103,7 @@ export const commonMessages = defineMessages({
     staff: 'कर्मचारी',
     state: 'राज्य',
     address: 'पता',
+    language: 'भाषा',
     mobileNumber: 'मोबाइल नंबर',
   },
 });

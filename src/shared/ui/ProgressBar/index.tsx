@@ -13,29 +13,43 @@ export interface Progress {
   totalCount: number;
 }
 
+interface ProgressBarProps extends Progress {
+  accessibilityLabel: string;
+  /** Shows a percentage instead of the two counts. */
+  isPercentage?: boolean;
+}
+
 export function ProgressBar({
   completedCount,
   totalCount,
   accessibilityLabel,
-}: Progress & { accessibilityLabel: string }) {
+  isPercentage = false,
+}: ProgressBarProps) {
   const t = useTranslation(messages);
   const isIndeterminate = totalCount === 0;
-  const counts = {
-    completedCount: formatCount(completedCount),
-    totalCount: formatCount(totalCount),
-  };
+  const fraction = isIndeterminate ? 0 : Math.min(completedCount / totalCount, 1);
+
+  function getCaption(): string {
+    if (isIndeterminate) return t('loading');
+    if (isPercentage) return `${Math.floor(fraction * 100)}%`;
+    return t('progress', {
+      completedCount: formatCount(completedCount),
+      totalCount: formatCount(totalCount),
+    });
+  }
+
   return (
     <View className="gap-2 self-stretch">
       <View className="h-2">
         <PaperProgressBar
           aria-label={accessibilityLabel}
           indeterminate={isIndeterminate}
-          progress={isIndeterminate ? 0 : Math.min(completedCount / totalCount, 1)}
+          progress={fraction}
           style={{ height: 8, borderRadius: 4 }}
         />
       </View>
       <Text variant="caption" color="secondary" className="text-center">
-        {isIndeterminate ? t('loading') : t('progress', counts)}
+        {getCaption()}
       </Text>
     </View>
   );

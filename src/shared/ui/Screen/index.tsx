@@ -25,7 +25,7 @@ export function Screen({ title, actions, hasBackButton = true, onBack, ...body }
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <View className="min-h-14 flex-row items-center px-2">
-        <View className="min-w-12 shrink-0 grow basis-auto">
+        <View className="min-w-12 shrink-0 grow">
           {hasBackButton && (
             <IconButton
               icon="chevron-back"
@@ -39,7 +39,7 @@ export function Screen({ title, actions, hasBackButton = true, onBack, ...body }
             {title}
           </Text>
         ) : null}
-        <View className="min-w-12 shrink-0 grow basis-auto flex-row justify-end">{actions}</View>
+        <View className="min-w-12 shrink-0 grow flex-row justify-end">{actions}</View>
       </View>
       <ScreenBody {...body} bottomInset={insets.bottom} />
     </View>

@@ -7,7 +7,7 @@ import { confirmDiscard } from '../ConfirmDialog/confirm';
 import { useIsTopmostOverlay } from '../Overlay/overlayStore';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
-import { useAndroidBack } from './useAndroidBack';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 
 export const SHEET_ANIMATION = { duration: 200 };
 

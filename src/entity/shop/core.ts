@@ -1,0 +1,1 @@
+export { updateShop } from './api/updateShop';

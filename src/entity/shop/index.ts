@@ -1,0 +1,3 @@
+export * from './core';
+export { ShopSetupFields } from './ui/ShopSetupFields';
+export { useShopDetailsForm, useShopSetupForm } from './ui/useShopForms';

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import type { TranslatorOf } from '~/shared/i18n/core';
+import { MAX_NOTE_LENGTH, parseBillPrefix } from '~/shared/lib';
+import {
+  createParsedSchema,
+  createTextSchema,
+  gstinSchema,
+  makeOptional,
+  phoneSchema,
+} from '~/shared/ui/core';
+
+import type { messages } from '../locales';
+
+type Translate = TranslatorOf<typeof messages>;
+
+function parseUpiId(text: string): string | null {
+  return /^[\w.-]{2,60}@[a-z][a-z0-9.]{1,40}$/i.test(text) ? text : null;
+}
+
+/** The fields that a new shop needs. */
+export function createShopSetupSchema(t: Translate) {
+  return z
+    .object({
+      name: createTextSchema(),
+      phone: phoneSchema,
+      gstin: makeOptional(gstinSchema),
+      stateCode: z.string(),
+      billPrefix: createParsedSchema(parseBillPrefix, t('invalidBillPrefix')),
+    })
+    .refine(({ gstin, stateCode }) => gstin === null || gstin.startsWith(stateCode), {
+      path: ['gstin'],
+      message: 'gstinStateMismatch',
+    });
+}
+
+export function createShopDetailsSchema(t: Translate) {
+  return createShopSetupSchema(t).safeExtend({
+    address: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
+    seedLicence: makeOptional(createTextSchema()),
+    fertilizerLicence: makeOptional(createTextSchema()),
+    pesticideLicence: makeOptional(createTextSchema()),
+    upiId: makeOptional(createParsedSchema(parseUpiId, t('invalidUpiId'))),
+    billTerms: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
+    isComposition: z.boolean(),
+    isRoundOffEnabled: z.boolean(),
+  });
+}
+
+export type ShopSetupInput = z.input<ReturnType<typeof createShopSetupSchema>>;

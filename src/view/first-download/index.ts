@@ -1,0 +1,1 @@
+export { FirstDownloadView } from './ui/FirstDownloadView';

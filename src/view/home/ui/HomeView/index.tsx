@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useFormatter, useTranslation } from '~/shared/i18n';
+import { useShopStore } from '~/shared/storage';
+import { Button, IconButton, TabScreen, useToday } from '~/shared/ui';
+import { SyncBanner } from '~/widget/sync-banner';
+
+import { messages } from '../../locales';
+import { FirstSteps } from '../FirstSteps';
+import { SummaryCard } from '../SummaryCard';
+
+export function HomeView() {
+  const t = useTranslation(messages);
+  const { formatWeekdayDate } = useFormatter();
+  const today = useToday();
+  const { shop } = useShopStore();
+  return (
+    <TabScreen
+      title={shop.name}
+      subtitle={formatWeekdayDate(today)}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          accessibilityLabel={t('settings')}
+          onPress={() => router.navigate('/settings')}
+        />
+      }>
+      <SyncBanner />
+      <SummaryCard />
+      <View className="flex-row gap-3">
+        <Button
+          icon="add"
+          label={t('newBill')}
+          onPress={() => router.navigate('/bills/new')}
+          className="flex-1"
+        />
+      </View>
+      <FirstSteps />
+    </TabScreen>
+  );
+}

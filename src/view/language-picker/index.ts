@@ -1,0 +1,1 @@
+export { LanguagePickerView } from './ui/LanguagePickerView';

@@ -1,0 +1,1 @@
+export { ShopSetupView } from './ui/ShopSetupView';

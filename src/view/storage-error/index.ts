@@ -1,0 +1,1 @@
+export { StorageErrorView } from './ui/StorageErrorView';
