@@ -156,6 +156,7 @@ class SalesReturnRecord(ImmutableRecord):
     sequence: SequenceNumber
     bill_id: Id
     bill_date: CalendarDate
+    bill_type: BillType
     customer_id: Id | None
     lines: Annotated[list[SalesReturnLine], Field(min_length=1, max_length=MAX_LINE_COUNT)]
     round_off_paise: RoundOffPaise

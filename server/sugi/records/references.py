@@ -60,8 +60,10 @@ def matches_target(record: SyncRecord, target: SyncRecord) -> bool:
         case "billCancellation" | "refund":
             return (record.bill_date, record.customer_id) == bill_fields
         case "salesReturn":
-            return (record.bill_date, record.customer_id) == bill_fields and all(
-                matches_bill_line(line, target) for line in record.lines
+            return (
+                (record.bill_date, record.customer_id) == bill_fields
+                and record.bill_type == target.bill_type
+                and all(matches_bill_line(line, target) for line in record.lines)
             )
     return False
 

@@ -72,6 +72,7 @@ def test_a_reference_to_a_rejected_record_is_missing(owner, catalogue):
         ("billCancellation", {"billDate": OTHER_DATE}),
         ("billCancellation", {"customerId": None}),
         ("salesReturn", {"billDate": OTHER_DATE}),
+        ("salesReturn", {"billType": "NON_GST"}),
         ("salesReturn", {"customerId": None}),
         ("paymentVoid", {"paymentDate": OTHER_DATE}),
     ],

@@ -241,6 +241,7 @@ def build_return(author: SignedInDevice, bill: Json, **fields: object) -> Json:
     return {
         **build_immutable(author, "salesReturn"),
         **build_bill_reference(bill),
+        "billType": bill["billType"],
         "number": f"KK-{author.letter}-R001",
         "sequence": 1,
         "lines": [line],
