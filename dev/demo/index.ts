@@ -1,0 +1,9 @@
+export {
+  generateShop,
+  generateShopDays,
+  LARGE_SHOP,
+  SMALL_SHOP,
+  type ShopSize,
+} from './generateShop';
+export { pushDemoRecords } from './pushDemoRecords';
+export { SeededRandom } from './SeededRandom';
