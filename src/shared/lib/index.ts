@@ -3,6 +3,7 @@ export * from './calendarDate';
 export * from './collections';
 export * from './createId';
 export * from './formatNumber';
+export * from './getOrCreate';
 export * from './limits';
 export * from './parseIdentifier';
 export * from './parseNumber';

@@ -1,0 +1,2 @@
+export { SearchIndex } from './SearchIndex';
+export { createTextKeys } from './searchKeys';
