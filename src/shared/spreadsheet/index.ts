@@ -1,0 +1,3 @@
+export type { CellValue, Column, ColumnKind, Worksheet } from './model/Worksheet';
+export { CSV_MIME_TYPE, writeCsv } from './model/writeCsv';
+export { writeXlsx, XLSX_MIME_TYPE } from './model/writeXlsx';
