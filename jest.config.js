@@ -41,8 +41,8 @@ function createPlatformProject(platform) {
       '\\.css$': '<rootDir>/test/emptyStylesheet.js',
       ...sourceAlias,
       '^axios$': require.resolve('axios'),
-      // expo-router's test library installs this mock, which breaks the bottom sheet.
-      '^react-native-reanimated/mock$': 'react-native-reanimated',
+      // Metro's entry. In the CommonJS build a worklet captures the whole react-native module.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
   };
 }

@@ -11,3 +11,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 360, height: 640 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 360, height: 64 }),
 }));
+
+// expo-router's test library installs Reanimated's mock, with which the bottom sheet fails.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
