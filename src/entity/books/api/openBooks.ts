@@ -2,6 +2,7 @@ import { billNumberProjection } from '~/entity/bill/core';
 import { ledgerProjection } from '~/entity/ledger/core';
 import { stockProjection } from '~/entity/product/core';
 import { dailyTotalsProjection } from '~/entity/report/core';
+import { overReturnProjection } from '~/entity/sales-return/core';
 import { openShopStore, type ShopStore, type ShopStoreOptions } from '~/shared/storage/core';
 
 const projections = [
@@ -9,6 +10,7 @@ const projections = [
   stockProjection,
   dailyTotalsProjection,
   billNumberProjection,
+  overReturnProjection,
 ];
 
 /** Opens a shop's store with every entity's projection. */

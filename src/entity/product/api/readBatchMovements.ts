@@ -1,4 +1,4 @@
-import { sumItems } from '~/shared/lib';
+import { sumItems, type CalendarDate } from '~/shared/lib';
 import {
   readList,
   scanHistory,
@@ -15,17 +15,24 @@ export interface BatchMovement {
   quantityMilli: number;
 }
 
+/** Returns the dates on which the batch's stock changed, oldest first. */
+export async function readBatchDates(
+  reader: DatabaseReader,
+  batchId: string
+): Promise<CalendarDate[]> {
+  return [...(await readList(reader, batchDateIndex, batchId))].sort();
+}
+
 /** Returns the records that make up the batch's stock, by date, oldest first. */
 export async function readBatchMovements(
   reader: DatabaseReader,
   batchId: string,
-  options?: ScanOptions
+  { dates, ...options }: ScanOptions & { dates?: readonly CalendarDate[] } = {}
 ): Promise<BatchMovement[]> {
   const movements: BatchMovement[] = [];
-  const dates = [...(await readList(reader, batchDateIndex, batchId))].sort();
   await scanHistory(
     reader,
-    dates,
+    dates ?? (await readBatchDates(reader, batchId)),
     ({ records, revokedIds }) => {
       for (const record of records) {
         const changes = listStockChanges(record).filter((change) => change.batchId === batchId);

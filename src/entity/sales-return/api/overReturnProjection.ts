@@ -1,0 +1,55 @@
+import { readBill, type BillKey } from '~/entity/bill/core';
+import {
+  defineTable,
+  type ImmutableRecord,
+  type Projection,
+  type ShopStore,
+  type Transaction,
+} from '~/shared/storage/core';
+
+import { isOverReturned } from '../model/prorateReturn';
+
+export interface OverReturnedBill extends BillKey {
+  number: string;
+}
+
+/**
+ * By bill id, for each bill that has a return. False unless more was returned than sold, which
+ * only concurrent offline devices can cause.
+ */
+const overReturnTable = defineTable<OverReturnedBill | false>('overReturn');
+
+/** Returns the bill whose row `record` can change, in whichever order the records arrive. */
+function getAffectedBill(transaction: Transaction, record: ImmutableRecord): BillKey | null {
+  const hasReturns = (billId: string) => transaction.getRow(overReturnTable, billId) !== undefined;
+  if (record.type === 'bill') return hasReturns(record.id) ? record : null;
+  const isAffecting =
+    record.type === 'salesReturn' ||
+    (record.type === 'billCancellation' && hasReturns(record.billId));
+  return isAffecting ? { id: record.billId, date: record.billDate } : null;
+}
+
+export const overReturnProjection: Projection = {
+  tables: [overReturnTable],
+
+  async applyChange(transaction, { addedRecords }) {
+    for (const record of addedRecords) {
+      const billKey = getAffectedBill(transaction, record);
+      if (!billKey) continue;
+      const { id, date } = billKey;
+      const details = await readBill(transaction, billKey);
+      const row =
+        details && !details.isCancelled && isOverReturned(details.bill, details.returns)
+          ? { id, date, number: details.bill.number }
+          : false;
+      transaction.setRow(overReturnTable, id, row);
+    }
+  },
+};
+
+export function listOverReturnedBills(store: ShopStore): OverReturnedBill[] {
+  return store
+    .getTable(overReturnTable)
+    .list()
+    .filter((bill) => bill !== false);
+}

@@ -1,0 +1,2 @@
+export { BillReturns } from './ui/BillReturns';
+export { OverReturnNotices } from './ui/OverReturnNotices';

@@ -1,0 +1,2 @@
+export { AlertPermissionNotice } from './ui/AlertPermissionNotice';
+export { useStockAlerts } from './ui/useStockAlerts';
