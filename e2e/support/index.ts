@@ -5,3 +5,4 @@ export type { AppDriver } from './AppDriver';
 export type { ScreenState } from './catalogue';
 export { test } from './fixtures';
 export { createPhoneNumber } from './ShopFactory';
+export { SignInDriver } from './SignInDriver';

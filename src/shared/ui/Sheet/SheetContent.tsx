@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonMessages, useTranslation } from '~/shared/i18n';
 
@@ -36,9 +36,9 @@ export function SheetContent({
 }: SheetContentProps) {
   const t = useTranslation(commonMessages);
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const maxHeight = frame.height - insets.top - TOP_CLEARANCE - keyboardHeight;
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
   return (
     <View
       role="dialog"

@@ -55,6 +55,8 @@ export function SheetPanel({ isOpen, isDirty = false, onClose, ...content }: She
         animationConfigs={SHEET_ANIMATION}
         enablePanDownToClose={!isDirty}
         enableContentPanningGesture={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior="restore"
         onClose={() => isOpen && onClose()}
         handleComponent={SheetHandle}

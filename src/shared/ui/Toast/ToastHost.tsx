@@ -18,6 +18,7 @@ export function ToastHost() {
       <Snackbar
         key={toast.id}
         visible
+        elevation={0}
         duration={DURATIONS_MS[toast.kind]}
         onDismiss={() => useToastStore.setState({ toast: null })}
         wrapperStyle={{ top: insets.top, bottom: 'auto', paddingBottom: 0 }}

@@ -7,7 +7,8 @@ import { Button, IconButton, TabScreen, useToday } from '~/shared/ui';
 import { SyncBanner } from '~/widget/sync-banner';
 
 import { messages } from '../../locales';
-import { FirstSteps } from '../FirstSteps';
+import { RecentBills } from '../RecentBills';
+import { StockAlerts } from '../StockAlerts';
 import { SummaryCard } from '../SummaryCard';
 
 export function HomeView() {
@@ -36,7 +37,8 @@ export function HomeView() {
           className="flex-1"
         />
       </View>
-      <FirstSteps />
+      <StockAlerts />
+      <RecentBills />
     </TabScreen>
   );
 }
