@@ -1,7 +1,7 @@
 import { billNumberProjection } from '~/entity/bill/core';
 import { ledgerProjection } from '~/entity/ledger/core';
 import { stockProjection } from '~/entity/product/core';
-import { dailyTotalsProjection } from '~/entity/report/core';
+import { dailyTotalsProjection, monthlySummaryProjection } from '~/entity/report/core';
 import { overReturnProjection } from '~/entity/sales-return/core';
 import { openShopStore, type ShopStore, type ShopStoreOptions } from '~/shared/storage/core';
 
@@ -9,6 +9,7 @@ const projections = [
   ledgerProjection,
   stockProjection,
   dailyTotalsProjection,
+  monthlySummaryProjection,
   billNumberProjection,
   overReturnProjection,
 ];

@@ -1,0 +1,40 @@
+import { createReportTable, type ReportTable, type SaleDocument } from '~/entity/report/core';
+import { compareStrings, groupItems } from '~/shared/lib';
+
+/** Groups `documents` by the text before the sequence (`KK-O-`, `KK-O-R`), each by sequence. */
+export function listSeries(documents: readonly SaleDocument[]): SaleDocument[][] {
+  const groups = groupItems(
+    documents,
+    ({ record }) => `${record.type}/${record.number.replace(/\d+$/, '')}`
+  );
+  return Array.from(groups)
+    .sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey))
+    .map(([, series]) =>
+      series.sort((left, right) => left.record.sequence - right.record.sequence)
+    );
+}
+
+/** Returns docs. Both bill types share a series, so non-GST bills are counted too. */
+export function createDocumentTable(documents: readonly SaleDocument[]): ReportTable {
+  return createReportTable('docs', listSeries(documents), [
+    {
+      header: 'Nature of Document',
+      kind: 'text',
+      getValue: ([first]) =>
+        first?.record.type === 'bill' ? 'Invoices for outward supply' : 'Credit Note',
+    },
+    { header: 'Sr. No. From', kind: 'text', getValue: ([first]) => first?.record.number ?? null },
+    {
+      header: 'Sr. No. To',
+      kind: 'text',
+      getValue: (series) => series.at(-1)?.record.number ?? null,
+    },
+    { header: 'Total Number', kind: 'number', hasTotal: true, getValue: (series) => series.length },
+    {
+      header: 'Cancelled',
+      kind: 'number',
+      hasTotal: true,
+      getValue: (series) => series.filter(({ isCancelled }) => isCancelled).length,
+    },
+  ]);
+}
