@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
 import type { SignInResponse } from '~/shared/api';
+
+const STARTUP_TIMEOUT_MS = 60_000;
+const POLL_INTERVAL_MS = 300;
 
 /** A Node client of the dev server, for setting up data as a phone would. */
 export class DevApi {
@@ -18,6 +22,18 @@ export class DevApi {
       throw new Error(`${config.url} returned status ${status}: ${body}`);
     });
     return client;
+  }
+
+  async waitUntilHealthy(): Promise<void> {
+    const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+    while (Date.now() < deadline) {
+      await setTimeout(POLL_INTERVAL_MS);
+      const response = await this.createClient()
+        .get('/health')
+        .catch(() => null);
+      if (response) return;
+    }
+    throw new Error(`${this.baseUrl}/health did not respond within ${STARTUP_TIMEOUT_MS} ms`);
   }
 
   /** Returns the last code sent to `phone`, which is in E.164 format. */

@@ -5,6 +5,7 @@ import type { ShopCreateRequest } from '~/shared/api';
 import type { DevApi } from '../../dev/api/DevApi';
 import { SAMPLE_SHOP_DETAILS } from '../../dev/api/sampleShopDetails';
 import { ShopClient } from '../../dev/api/ShopClient';
+import { pushDemoRecords } from '../../dev/demo';
 import { buildBatch, buildCustomer, buildProduct, buildStockMovement } from '../../dev/factories';
 
 /** Returns a random E.164 number. Only the dev server's fake sender ever receives it. */
@@ -13,6 +14,8 @@ export function createPhoneNumber(): string {
 }
 
 export class ShopFactory {
+  private demoShop: Promise<ShopClient> | undefined;
+
   constructor(private readonly api: DevApi) {}
 
   /** Creates a shop that holds only its four categories. Returns the owner's device, letter O. */
@@ -37,6 +40,15 @@ export class ShopFactory {
     const customer = buildCustomer();
     await owner.saveRecords([product, batch, buildStockMovement(batch), customer]);
     return { owner, shop, category, product, batch, customer };
+  }
+
+  /** Returns the owner of a shop with a season of data. Tests share it, so they must not write. */
+  getDemoShop(): Promise<ShopClient> {
+    this.demoShop ??= this.createShop().then(async (owner) => {
+      await pushDemoRecords(owner);
+      return owner;
+    });
+    return this.demoShop;
   }
 
   /** Adds a staff member to the shop of `owner`, and returns that member's device. */
