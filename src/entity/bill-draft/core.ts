@@ -1,0 +1,11 @@
+export { readDraft, writeDraft } from './api/draftStorage';
+export { evaluateDraft, type DraftEvaluation } from './api/evaluateDraft';
+export { listProductsBySales } from './api/listProductsBySales';
+export { InvalidDraftError, saveBill } from './api/saveBill';
+export { addProduct, splitLine, sumDraftQuantity } from './model/assignBatches';
+export * from './model/BillDraft';
+export { copyBill } from './model/copyBill';
+export * from './model/editDraft';
+export { BUYER_DETAILS_THRESHOLD_PAISE, type BillIssue } from './model/findBillIssues';
+export type { LineIssue, ParsedLine } from './model/findLineIssues';
+export { splitPayment } from './model/splitPayment';
