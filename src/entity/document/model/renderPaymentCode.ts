@@ -1,0 +1,22 @@
+import { createUpiLink } from '~/entity/ledger/core';
+import type { BillSeller } from '~/shared/api';
+import { html, renderQrCode, type Html } from '~/shared/document/core';
+import { formatMoney } from '~/shared/lib';
+
+import type { DocumentText } from './createDocumentText';
+
+/** Returns null unless money is due and the shop has a UPI ID. */
+export function renderPaymentCode(
+  { upiId, name }: Pick<BillSeller, 'upiId' | 'name'>,
+  { amountPaise, note }: { amountPaise: number; note: string },
+  { t }: DocumentText
+): Html | null {
+  if (!upiId || amountPaise <= 0) return null;
+  return html`<div class="payment-code">
+    ${renderQrCode(createUpiLink({ upiId, payeeName: name, amountPaise, note }))}
+    <div>
+      <p><b>${t('scanToPay', { amount: formatMoney(amountPaise) })}</b></p>
+      <p class="caption">UPI: ${upiId}</p>
+    </div>
+  </div>`;
+}

@@ -1,0 +1,2 @@
+export { BillActions } from './ui/BillActions';
+export { CreditNoteActions } from './ui/CreditNoteActions';
