@@ -1,4 +1,5 @@
 export * from './arithmetic';
+export * from './assertOwner';
 export * from './calendarDate';
 export * from './collections';
 export * from './createId';

@@ -14,8 +14,8 @@ export type LedgerEntry =
   | (Fields<'salesReturn', 'number' | 'billId' | 'billDate'> & { amountPaise: number })
   | Fields<'payment', 'amountPaise' | 'mode' | 'billId'>
   | Fields<'refund', 'amountPaise' | 'mode'>
-  | Fields<'billCancellation', 'billId' | 'billDate'>
-  | Fields<'paymentVoid', 'paymentId' | 'paymentDate'>;
+  | Fields<'billCancellation', 'billId' | 'billDate' | 'reason'>
+  | Fields<'paymentVoid', 'paymentId' | 'paymentDate' | 'reason'>;
 
 export type LedgerRecord = Exclude<ImmutableRecord, { type: 'stockMovement' }>;
 
@@ -47,11 +47,13 @@ export function createLedgerEntry(record: LedgerRecord): LedgerEntry {
     }
     case 'refund':
       return { type: record.type, ...common, amountPaise: record.amountPaise, mode: record.mode };
-    case 'billCancellation':
-      return { type: record.type, ...common, billId: record.billId, billDate: record.billDate };
+    case 'billCancellation': {
+      const { type, billId, billDate, reason } = record;
+      return { type, ...common, billId, billDate, reason };
+    }
     case 'paymentVoid': {
-      const { type, paymentId, paymentDate } = record;
-      return { type, ...common, paymentId, paymentDate };
+      const { type, paymentId, paymentDate, reason } = record;
+      return { type, ...common, paymentId, paymentDate, reason };
     }
   }
 }

@@ -39,6 +39,6 @@ function omitSortKey({ id, date, remainingPaise }: LedgerItem): OpenItem {
   return { id, date, remainingPaise };
 }
 
-function sumRemainingPaise(items: OpenItem[]): number {
+export function sumRemainingPaise(items: readonly OpenItem[]): number {
   return sumItems(items, (item) => item.remainingPaise);
 }

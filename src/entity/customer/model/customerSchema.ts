@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import type { CustomerRecord } from '~/shared/api';
+import { formatAmountInput, formatPhone, MAX_NOTE_LENGTH } from '~/shared/lib';
+import {
+  amountSchema,
+  createTextSchema,
+  gstinSchema,
+  makeOptional,
+  phoneSchema,
+} from '~/shared/ui/core';
+
+export const customerSchema = z
+  .object({
+    name: createTextSchema(),
+    phone: makeOptional(phoneSchema),
+    village: makeOptional(createTextSchema()),
+    openingAmount: makeOptional(amountSchema),
+    openingKind: z.enum(['dues', 'advance']),
+    gstin: makeOptional(gstinSchema),
+    stateCode: z.string(),
+    address: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
+  })
+  .refine(({ gstin, stateCode }) => gstin === null || gstin.startsWith(stateCode), {
+    path: ['gstin'],
+    message: 'gstinStateMismatch',
+  })
+  .transform(({ openingAmount, openingKind, ...details }) => {
+    const amountPaise = openingAmount ?? 0;
+    return { details, openingBalancePaise: openingKind === 'dues' ? amountPaise : 0 - amountPaise };
+  });
+
+export type CustomerFormInput = z.input<typeof customerSchema>;
+export type CustomerFormOutput = z.output<typeof customerSchema>;
+
+export function createCustomerFormInput(
+  customer: Partial<CustomerRecord>,
+  openingBalancePaise: number,
+  shopStateCode: string
+): CustomerFormInput {
+  return {
+    name: customer.name ?? '',
+    phone: customer.phone ? formatPhone(customer.phone) : '',
+    village: customer.village ?? '',
+    openingAmount: openingBalancePaise ? formatAmountInput(Math.abs(openingBalancePaise)) : '',
+    openingKind: openingBalancePaise < 0 ? 'advance' : 'dues',
+    gstin: customer.gstin ?? '',
+    stateCode: customer.stateCode ?? shopStateCode,
+    address: customer.address ?? '',
+  };
+}

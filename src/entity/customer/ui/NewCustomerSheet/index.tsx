@@ -1,0 +1,34 @@
+import type { CustomerRecord } from '~/shared/api';
+import { useTranslation } from '~/shared/i18n';
+import { parsePhone } from '~/shared/lib';
+import { Button, Sheet } from '~/shared/ui';
+
+import { messages } from '../../locales';
+import { CustomerFields } from '../CustomerFields';
+import { useCustomerForm } from '../useCustomerForm';
+
+interface NewCustomerSheetProps {
+  /** The search text, which prefills the name or the phone number. */
+  query: string;
+  onSaved: (customer: CustomerRecord) => void;
+  onClose: () => void;
+}
+
+export function NewCustomerSheet({ query, onSaved, onClose }: NewCustomerSheetProps) {
+  const t = useTranslation(messages);
+  const phone = parsePhone(query);
+  const { control, isDirty, submit } = useCustomerForm(
+    phone ? { phone } : { name: query.trim() },
+    onSaved
+  );
+  return (
+    <Sheet
+      isOpen
+      isDirty={isDirty}
+      onClose={onClose}
+      title={t('newCustomer')}
+      footer={<Button label={t('saveCustomer')} onPress={submit} />}>
+      <CustomerFields control={control} />
+    </Sheet>
+  );
+}

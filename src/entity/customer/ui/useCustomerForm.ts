@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { getOpeningBalance } from '~/entity/ledger/core';
+import type { CustomerRecord } from '~/shared/api';
+import { useTranslation } from '~/shared/i18n';
+import { useShopStore } from '~/shared/storage';
+import { useFormSubmit, useToast, useZodForm } from '~/shared/ui';
+
+import { getCustomer } from '../api/findCustomer';
+import { saveCustomer } from '../api/saveCustomer';
+import { messages } from '../locales';
+import { createCustomerFormInput, customerSchema } from '../model/customerSchema';
+
+/** Edits `customer` when it has an id; otherwise adds a customer, starting from its fields. */
+export function useCustomerForm(
+  customer: Partial<CustomerRecord>,
+  onSaved: (customer: CustomerRecord) => void
+) {
+  const t = useTranslation(messages);
+  const store = useShopStore();
+  const { showSuccess } = useToast();
+  const { id } = customer;
+  const shopStateCode = store.shop.stateCode;
+  const [initialOpeningPaise] = useState(id ? (getOpeningBalance(store, id)?.amountPaise ?? 0) : 0);
+  const form = useZodForm(
+    customerSchema,
+    createCustomerFormInput(customer, initialOpeningPaise, shopStateCode)
+  );
+
+  const submit = useFormSubmit(form, async ({ details, openingBalancePaise }) => {
+    const isDefaultState = details.stateCode === shopStateCode && details.gstin === null;
+    const isOpeningChanged = openingBalancePaise !== initialOpeningPaise;
+    const savedId = await saveCustomer(
+      store,
+      { ...details, stateCode: isDefaultState ? null : details.stateCode },
+      { id, openingBalancePaise: isOpeningChanged ? openingBalancePaise : undefined }
+    );
+    showSuccess(t('customerSaved'));
+    onSaved(getCustomer(store, savedId));
+  });
+
+  return { control: form.control, isDirty: form.formState.isDirty, submit };
+}
