@@ -2,11 +2,13 @@ import { Stack } from 'expo-router';
 
 import { useShopStore } from '~/shared/storage';
 import { FirstDownloadView } from '~/view/first-download';
+import { useStockAlerts } from '~/widget/stock-alerts';
 
 /** Keeps the tabs under a screen that a link opens directly. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 function ShopStack() {
+  useStockAlerts();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -9,8 +9,14 @@ interface AmountProps extends Omit<TextProps, 'children'> {
 }
 
 export function Amount({ paise, isSigned, variant = 'bodyStrong', ...props }: AmountProps) {
+  const isLarge = variant === 'display' || variant === 'title' || variant === 'heading';
   return (
-    <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit {...props}>
+    <Text
+      variant={variant}
+      numberOfLines={1}
+      adjustsFontSizeToFit={isLarge}
+      minimumFontScale={0.6}
+      {...props}>
       {`${isSigned && paise > 0 ? '+' : ''}${formatMoney(paise)}`}
     </Text>
   );

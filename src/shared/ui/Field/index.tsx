@@ -38,13 +38,13 @@ export function Field({
         {isOptional && <Text variant="caption" color="secondary">{` (${t('optional')})`}</Text>}
       </Text>
       {children}
-      <View aria-live="polite" className="min-h-6 pb-0.5 pt-px">
+      <View aria-live="polite" className="min-h-7 pb-1.5 pt-px">
         {error ? (
           <Text role="alert" variant="caption" color="danger">
             {isErrorKey(error) ? translateError(error) : error}
           </Text>
         ) : hint ? (
-          <Text variant="caption" color="secondary" className="pb-2">
+          <Text variant="caption" color="secondary">
             {hint}
           </Text>
         ) : null}

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { commonMessages, useTranslation } from '~/shared/i18n';
 
 import { Text } from '../Text';
+import { useColors, useIsDark } from '../theme/useColors';
 import { useIsTopmostOverlay } from './overlayStore';
 
 interface DialogProps {
@@ -14,22 +17,28 @@ interface DialogProps {
 }
 
 export function Dialog({ title, children, onDismiss, isDismissable = true }: DialogProps) {
+  const t = useTranslation(commonMessages);
+  const colors = useColors();
+  const backgroundColor = useIsDark() ? colors.surface : colors.background;
   useIsTopmostOverlay(true);
   return (
     <Portal>
-      <PaperDialog
+      <Modal
         visible
         dismissable={isDismissable}
         dismissableBackButton
         onDismiss={onDismiss}
-        style={{ borderRadius: 24 }}>
-        <View role="alertdialog" aria-modal aria-label={title} className="gap-2 px-5 pb-5">
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {children}
-        </View>
-      </PaperDialog>
+        overlayAccessibilityLabel={t('close')}
+        contentContainerStyle={{ margin: 24, maxHeight: '90%', borderRadius: 24, backgroundColor }}>
+        <ScrollView alwaysBounceVertical={false}>
+          <View role="alertdialog" aria-label={title} className="gap-2 px-5 pb-4 pt-5">
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {children}
+          </View>
+        </ScrollView>
+      </Modal>
     </Portal>
   );
 }

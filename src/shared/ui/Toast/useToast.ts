@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 import { useServices } from '~/shared/services';
@@ -16,6 +17,7 @@ export function useToast() {
   return useMemo(() => {
     function showToast(kind: Toast['kind'], message: string) {
       haptics.playFeedback(kind);
+      AccessibilityInfo.announceForAccessibility(message);
       useToastStore.setState(({ toast }) => ({
         toast: { id: (toast?.id ?? 0) + 1, kind, message },
       }));

@@ -33,7 +33,7 @@ export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
         level0: 'transparent',
         level1: surface,
         level2: surface,
-        level3: isDark ? surface : background,
+        level3: surface,
         level4: surface,
         level5: surface,
       },

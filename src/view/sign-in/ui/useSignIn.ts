@@ -15,6 +15,7 @@ export function useSignIn() {
   const controller = useAuthController();
   const { clock, haptics } = useServices();
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const [lastPhone, setLastPhone] = useState<string | null>(null);
   const [error, setError] = useState<ApiError | null>(null);
 
   function recordError(cause: unknown): ApiError {
@@ -25,6 +26,7 @@ export function useSignIn() {
   }
 
   function showCodeStep(phone: string, resendAfterSeconds: number) {
+    setLastPhone(phone);
     setSentCode({ phone, resendAt: clock.now() + resendAfterSeconds * 1000 });
   }
 
@@ -54,7 +56,7 @@ export function useSignIn() {
     setError(null);
   }
 
-  return { sentCode, error, requestCode, verifyCode, changeNumber };
+  return { sentCode, lastPhone, error, requestCode, verifyCode, changeNumber };
 }
 
 export type SignInFlow = ReturnType<typeof useSignIn>;

@@ -3,9 +3,7 @@ import type { SyncStatus } from '~/shared/sync';
 
 import type { messages } from '../locales';
 
-const CLOCK_TOLERANCE_MILLISECONDS = 5 * 60_000;
-
-interface SyncSummary extends Pick<SyncStatus, 'isOnline' | 'failure' | 'clockOffsetMilliseconds'> {
+interface SyncSummary extends Pick<SyncStatus, 'isOnline' | 'failure'> {
   unsentCount: number;
   failedCount: number;
 }
@@ -22,9 +20,6 @@ export function describeSyncState(summary: SyncSummary, t: TranslatorOf<typeof m
   }
   if (summary.failure === 'storage') {
     return { tone: 'danger', icon: 'alert-circle-outline', message: t('storageFailure') } as const;
-  }
-  if (Math.abs(summary.clockOffsetMilliseconds) > CLOCK_TOLERANCE_MILLISECONDS) {
-    return { tone: 'warning', icon: 'time-outline', message: t('wrongClock') } as const;
   }
   if (!summary.isOnline) {
     const message = count > 0 ? t('offlinePending', { count }) : t('offline');

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useFormatter, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import { Button, IconButton, TabScreen, useToday } from '~/shared/ui';
+import { OverReturnNotices } from '~/widget/bill-returns';
 import { SyncBanner } from '~/widget/sync-banner';
 
 import { messages } from '../../locales';
@@ -38,6 +39,7 @@ export function HomeView() {
         />
       </View>
       <StockAlerts />
+      <OverReturnNotices />
       <RecentBills />
     </TabScreen>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { LANGUAGE_NAMES, useLanguage, useTranslation } from '~/shared/i18n';
+import { formatPhone } from '~/shared/lib';
 import {
   Button,
   FormTextField,
@@ -27,7 +28,7 @@ export function PhoneStep({ flow }: { flow: SignInFlow }) {
   const t = useTranslation(messages);
   const language = useLanguage();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
-  const form = useZodForm(schema, { phone: '' });
+  const form = useZodForm(schema, { phone: flow.lastPhone ? formatPhone(flow.lastPhone) : '' });
   const submit = useFormSubmit(form, ({ phone }) => flow.requestCode(phone));
   return (
     <Screen

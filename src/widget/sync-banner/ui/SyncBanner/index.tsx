@@ -8,6 +8,8 @@ import { Notice } from '~/shared/ui';
 import { messages } from '../../locales';
 import { describeSyncState } from '../../model/describeSyncState';
 
+const CLOCK_TOLERANCE_MILLISECONDS = 5 * 60_000;
+
 export function SyncBanner() {
   const t = useTranslation(messages);
   const status = useSyncStatus();
@@ -17,8 +19,17 @@ export function SyncBanner() {
     { ...status, unsentCount: unsentRecords.length, failedCount },
     t
   );
-  if (!banner) return null;
+  const isClockWrong = Math.abs(status.clockOffsetMilliseconds) > CLOCK_TOLERANCE_MILLISECONDS;
   return (
-    <Notice {...banner} testID="sync-banner" onPress={() => router.navigate('/settings/sync')} />
+    <>
+      {banner && (
+        <Notice
+          {...banner}
+          testID="sync-banner"
+          onPress={() => router.navigate('/settings/sync')}
+        />
+      )}
+      {isClockWrong && <Notice tone="warning" icon="time-outline" message={t('wrongClock')} />}
+    </>
   );
 }
