@@ -1,4 +1,3 @@
-import { formatCreditNoteNumber } from '~/entity/bill/core';
 import type {
   BillRecord,
   CategoryRecord,
@@ -14,6 +13,7 @@ import {
   buildBillCancellation,
   buildInitialPayment,
 } from '../factories/buildBillRecords';
+import { buildLineReturn } from '../factories/buildLineReturn';
 import { buildPayment } from '../factories/buildRecords';
 import { generateCustomer, generateProduct } from './generateCatalogue';
 import { Inventory } from './Inventory';
@@ -155,47 +155,16 @@ export class ShopSimulator {
   }
 
   private returnFirstLine(bill: Bill, date: CalendarDate, deviceLetter: string): number {
-    const [line] = bill.lines;
-    if (!line) return 0;
-    const {
-      productId,
-      batchId,
-      quantityMilli,
-      taxablePaise,
-      cgstPaise,
-      sgstPaise,
-      igstPaise,
-      amountPaise,
-    } = line;
     const sequence = this.takeSequence(`${deviceLetter}-R`);
-    this.addRecord({
-      type: 'salesReturn',
+    const salesReturn = buildLineReturn(bill, {
       id: this.random.nextId(),
       date,
-      number: formatCreditNoteNumber(this.shop.billPrefix, deviceLetter, sequence),
+      deviceLetter,
       sequence,
-      billId: bill.id,
-      billDate: bill.date,
-      billType: bill.billType,
-      customerId: bill.customerId,
-      lines: [
-        {
-          lineIndex: 0,
-          productId,
-          batchId,
-          quantityMilli,
-          taxablePaise,
-          cgstPaise,
-          sgstPaise,
-          igstPaise,
-          amountPaise,
-        },
-      ],
-      roundOffPaise: 0,
-      totalPaise: amountPaise,
     });
-    this.changeOutstanding(bill.customerId, -amountPaise);
-    return amountPaise;
+    this.addRecord(salesReturn);
+    this.changeOutstanding(bill.customerId, -salesReturn.totalPaise);
+    return salesReturn.totalPaise;
   }
 
   private refundAdvance(

@@ -53,7 +53,7 @@ export async function pullChanges(
   return { isComplete: true };
 }
 
-function collectSums(sums: ServerSums, page: PullResponse): void {
+export function collectSums(sums: ServerSums, page: PullResponse): void {
   for (const { customerId, outstandingPaise } of page.outstandingSums) {
     sums.outstandingPaiseByCustomerId.set(customerId, outstandingPaise);
   }

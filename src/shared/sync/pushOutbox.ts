@@ -14,11 +14,13 @@ export async function pushOutbox(store: ShopStore, client: ApiClient): Promise<v
       .filter(({ rejectionCode }) => !rejectionCode || rejectionCode === 'missing_reference')
       .map(({ record }) => record)
       .filter((record) => canPushRecord(store.session, record));
-    await pushRecords(client, records, ({ storedRecords, rejections }) => {
+    await pushRecords(client, records, async ({ storedRecords, outdatedRecords, rejections }) => {
       storedCount += storedRecords.length;
-      return store.updateOutbox((outbox) => {
+      // An earlier pull may have skipped the later version while this one was pending.
+      if (outdatedRecords.length > 0) await store.applyPull([], { cursor: 0 });
+      await store.updateOutbox((outbox) => {
         rejections.forEach((code, record) => outbox.setRejection(record, code));
-        outbox.acknowledge(storedRecords);
+        outbox.acknowledge([...storedRecords, ...outdatedRecords]);
       });
     });
   } while (storedCount > 0);

@@ -8,6 +8,8 @@ const MAX_PUSH_LENGTH = 300_000;
 
 export interface PushResult {
   storedRecords: SyncRecord[];
+  /** Customers that staff added and that a restored server already has in a later version. */
+  outdatedRecords: SyncRecord[];
   rejections: Map<SyncRecord, RejectionCode>;
 }
 
@@ -30,14 +32,19 @@ export async function pushRecords(
 /** Withholds rejected records and resends the rest, until the server stores a request. */
 async function pushBatch(client: ApiClient, batch: SyncRecord[]): Promise<PushResult> {
   const rejections = new Map<SyncRecord, RejectionCode>();
+  const outdatedRecords: SyncRecord[] = [];
   let records = batch;
   while (records.length > 0) {
     const newRejections = await requestPush(client, records);
     if (newRejections.size === 0) break;
-    newRejections.forEach((code, record) => rejections.set(record, code));
+    for (const [record, code] of newRejections) {
+      // Staff never edit a customer, so this code can only mean that the customer exists.
+      if (record.type === 'customer' && code === 'forbidden_for_role') outdatedRecords.push(record);
+      else rejections.set(record, code);
+    }
     records = records.filter((record) => !newRejections.has(record));
   }
-  return { storedRecords: records, rejections };
+  return { storedRecords: records, outdatedRecords, rejections };
 }
 
 function splitIntoPushBatches(records: readonly SyncRecord[]): SyncRecord[][] {
