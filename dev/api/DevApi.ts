@@ -3,10 +3,12 @@ import { setTimeout } from 'node:timers/promises';
 
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
-import type { SignInResponse } from '~/shared/api';
+import type { OtpVerifyRequest, SignInResponse } from '~/shared/api';
 
 const STARTUP_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 300;
+
+type DeviceIdentity = Pick<OtpVerifyRequest, 'deviceName' | 'installationId'>;
 
 /** A Node client of the dev server, for setting up data as a phone would. */
 export class DevApi {
@@ -44,15 +46,15 @@ export class DevApi {
     return response.data.code;
   }
 
-  /** Signs in as a new installation. */
-  async signIn(phone: string, deviceName = 'Redmi 12'): Promise<SignInResponse> {
+  /** Signs in, by default as a new installation. */
+  async signIn(phone: string, device: Partial<DeviceIdentity> = {}): Promise<SignInResponse> {
     const client = this.createClient();
     await client.post('/auth/otp/request', { phone });
     const response = await client.post<SignInResponse>('/auth/otp/verify', {
       phone,
       code: await this.getSignInCode(phone),
-      installationId: randomUUID(),
-      deviceName,
+      installationId: device.installationId ?? randomUUID(),
+      deviceName: device.deviceName ?? 'Redmi 12',
       knownDevices: [],
     });
     return response.data;

@@ -1,17 +1,11 @@
-import { randomInt } from 'node:crypto';
-
 import type { ShopCreateRequest } from '~/shared/api';
 
+import { createPhoneNumber } from '../../dev/api/createPhoneNumber';
 import type { DevApi } from '../../dev/api/DevApi';
 import { SAMPLE_SHOP_DETAILS } from '../../dev/api/sampleShopDetails';
 import { ShopClient } from '../../dev/api/ShopClient';
 import { pushDemoRecords } from '../../dev/demo';
 import { buildBatch, buildCustomer, buildProduct, buildStockMovement } from '../../dev/factories';
-
-/** Returns a random E.164 number. Only the dev server's fake sender ever receives it. */
-export function createPhoneNumber(): string {
-  return `+918${randomInt(100_000_000, 1_000_000_000)}`;
-}
 
 export class ShopFactory {
   private demoShop: Promise<ShopClient> | undefined;

@@ -1,8 +1,8 @@
 export { expect } from '@playwright/test';
 
+export { createPhoneNumber } from '../../dev/api/createPhoneNumber';
 export type { ShopClient } from '../../dev/api/ShopClient';
 export type { AppDriver } from './AppDriver';
 export type { ScreenState } from './catalogue';
 export { test } from './fixtures';
-export { createPhoneNumber } from './ShopFactory';
 export { SignInDriver } from './SignInDriver';
