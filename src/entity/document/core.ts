@@ -7,3 +7,7 @@ export { readPrintOptions } from './api/readPrintOptions';
 export { createBillDocument } from './model/createBillDocument';
 export type { PrintOptions, PrintSettings } from './model/PrintOptions';
 export type { PrintedBill } from './model/SaleDocument';
+export { readStatement } from './api/readStatement';
+export { messages as documentMessages } from './locales';
+export type { Statement } from './model/buildStatement';
+export { createStatementDocument } from './model/createStatementDocument';

@@ -1,4 +1,5 @@
 import { billNumberProjection } from '~/entity/bill/core';
+import { billDayProjection } from '~/entity/bill-search/core';
 import { ledgerProjection } from '~/entity/ledger/core';
 import { stockProjection } from '~/entity/product/core';
 import { dailyTotalsProjection, monthlySummaryProjection } from '~/entity/report/core';
@@ -11,6 +12,7 @@ const projections = [
   dailyTotalsProjection,
   monthlySummaryProjection,
   billNumberProjection,
+  billDayProjection,
   overReturnProjection,
 ];
 

@@ -43,7 +43,6 @@ export const messages = defineMessages({
     balance: 'Balance',
     openingBalance: 'Opening balance',
     closingBalance: 'Closing balance',
-    advanceAmount: '{{amount}} advance',
   },
   mr: {
     phone: 'मोबाईल {{phone}}',
@@ -87,7 +86,6 @@ export const messages = defineMessages({
     balance: 'बाकी',
     openingBalance: 'सुरुवातीची बाकी',
     closingBalance: 'अखेरची बाकी',
-    advanceAmount: '{{amount}} आगाऊ',
   },
   hi: {
     phone: 'मोबाइल {{phone}}',
@@ -131,6 +129,5 @@ export const messages = defineMessages({
     balance: 'बकाया',
     openingBalance: 'शुरुआती बकाया',
     closingBalance: 'आखिरी बकाया',
-    advanceAmount: '{{amount}} एडवांस',
   },
 });

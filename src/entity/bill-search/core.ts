@@ -1,0 +1,4 @@
+export { billDayProjection } from './api/billDayProjection';
+export { countBills, listBillDays } from './api/listBillDays';
+export { searchBills, type BillGroup, type BillSearchResult } from './api/searchBills';
+export { EMPTY_BILL_FILTER, type BillFilter, type BillSelection } from './model/BillFilter';

@@ -1,0 +1,1 @@
+export { BillsView } from './ui/BillsView';

@@ -1,0 +1,40 @@
+import { defineMessages } from '~/shared/i18n/core';
+
+export const messages = defineMessages({
+  en: {
+    title: 'Bills',
+    search: 'Search bill number or customer',
+    status: 'Payment status',
+    anyStatus: 'Any status',
+    dayTitle: { one: '{{date}} · 1 bill', other: '{{date}} · {{count}} bills' },
+    emptyTitle: 'No bills yet',
+    emptyMessage: 'Make your first bill. You can print it or send it on WhatsApp.',
+    noResults: 'No bill matches this search and these filters.',
+    clearFilters: 'Show all bills',
+    printSettings: 'Paper and bill language',
+  },
+  mr: {
+    title: 'बिले',
+    search: 'बिल नंबर किंवा ग्राहक शोधा',
+    status: 'जमा-बाकी',
+    anyStatus: 'सर्व स्थिती',
+    dayTitle: { one: '{{date}} · 1 बिल', other: '{{date}} · {{count}} बिले' },
+    emptyTitle: 'अजून एकही बिल नाही',
+    emptyMessage: 'पहिले बिल बनवा. ते प्रिंट करता येते किंवा WhatsApp वर पाठवता येते.',
+    noResults: 'असे एकही बिल सापडले नाही.',
+    clearFilters: 'सर्व बिले दाखवा',
+    printSettings: 'कागद आणि बिलाची भाषा',
+  },
+  hi: {
+    title: 'बिल',
+    search: 'बिल नंबर या ग्राहक खोजें',
+    status: 'जमा-बकाया',
+    anyStatus: 'सभी स्थिति',
+    dayTitle: { one: '{{date}} · 1 बिल', other: '{{date}} · {{count}} बिल' },
+    emptyTitle: 'अभी कोई बिल नहीं है',
+    emptyMessage: 'पहला बिल बनाएँ। उसे प्रिंट कर सकते हैं या WhatsApp पर भेज सकते हैं।',
+    noResults: 'ऐसा कोई बिल नहीं मिला।',
+    clearFilters: 'सभी बिल दिखाएँ',
+    printSettings: 'कागज़ और बिल की भाषा',
+  },
+});

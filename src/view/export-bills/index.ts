@@ -1,0 +1,1 @@
+export { ExportBillsView } from './ui/ExportBillsView';

@@ -1,0 +1,1 @@
+export { PrintSettingsView } from './ui/PrintSettingsView';

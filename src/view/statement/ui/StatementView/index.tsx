@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { documentMessages, readStatement } from '~/entity/document';
+import { useTranslation } from '~/shared/i18n';
+import { getFinancialYearRange } from '~/shared/lib';
+import { useShopQuery, useShopStore } from '~/shared/storage';
+import { ChipRow, DateRangeFilter, EmptyState, QueryResult, Screen, Skeleton } from '~/shared/ui';
+
+import { messages } from '../../locales';
+import { StatementActions } from '../StatementActions';
+import { StatementList } from '../StatementList';
+
+export function StatementView({ customerId }: { customerId: string }) {
+  const t = useTranslation(messages);
+  const title = useTranslation(documentMessages)('statement');
+  const store = useShopStore();
+  const customer = store.catalogue.customer.get(customerId);
+  const [range, setRange] = useState(() => getFinancialYearRange(store.getToday()));
+  const query = useShopQuery(['statement', customerId, range], () =>
+    readStatement(store, customerId, range)
+  );
+
+  if (!customer) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="person-outline" title={t('customerMissing')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={false}
+      toolbar={
+        <ChipRow>
+          <DateRangeFilter value={range} onChange={setRange} />
+        </ChipRow>
+      }
+      footer={query.data && <StatementActions statement={query.data} customer={customer} />}>
+      <QueryResult query={query} skeleton={<Skeleton hasCard />}>
+        {(statement) => <StatementList statement={statement} customerName={customer.name} />}
+      </QueryResult>
+    </Screen>
+  );
+}

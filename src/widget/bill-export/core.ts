@@ -1,0 +1,1 @@
+export { exportBills } from './api/exportBills';

@@ -1,0 +1,4 @@
+export { billExportMessages } from './locales';
+export { BillExportSheet } from './ui/BillExportSheet';
+export { BillExportSummary } from './ui/BillExportSummary';
+export { useBillExport } from './ui/useBillExport';
