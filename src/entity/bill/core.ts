@@ -15,3 +15,4 @@ export { getBillPath } from './model/getBillPath';
 export { getBillTitle, type BillTitle } from './model/getBillTitle';
 export { groupTaxByRate, sumTax, type TaxGroup } from './model/groupTaxByRate';
 export { listBillEntries } from './model/listBillEntries';
+export { readBillCredits, type BillCredit } from './api/readBillCredits';

@@ -1,8 +1,8 @@
-import { computeSaleTotals, type BillTotals, type Sale } from '~/entity/bill/core';
+import { computeSaleTotals, sumGross, type BillTotals, type Sale } from '~/entity/bill/core';
 import { getOutstanding } from '~/entity/ledger/core';
 import { getBatchStock } from '~/entity/product/core';
 import type { CustomerRecord } from '~/shared/api';
-import { multiplyRate, parseAmount, parseQuantity, sumItems } from '~/shared/lib';
+import { parseAmount, parseQuantity } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
 import type { BillDraft, DraftLine } from '../model/BillDraft';
@@ -56,9 +56,7 @@ export function evaluateDraft(store: ShopStore, draft: BillDraft): DraftEvaluati
     quantityMilli: quantityMilli ?? 0,
     ratePaise: ratePaise ?? 0,
   }));
-  const grossPaise = sumItems(saleLines, (line) =>
-    multiplyRate(line.ratePaise, line.quantityMilli)
-  );
+  const grossPaise = sumGross(saleLines);
   const sale: Sale = {
     shop,
     billType: draft.billType,

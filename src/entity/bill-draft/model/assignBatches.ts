@@ -15,7 +15,7 @@ function getQuantity(line: DraftLine): number {
   return parseQuantity(line.quantityText) ?? 0;
 }
 
-export function sumDraftQuantity(lines: readonly DraftLine[]): number {
+function sumDraftQuantity(lines: readonly DraftLine[]): number {
   return sumItems(lines, getQuantity);
 }
 

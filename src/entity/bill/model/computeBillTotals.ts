@@ -28,6 +28,11 @@ export type BillTotals = Pick<BillRecord, TaxedField | 'roundOffPaise' | 'totalP
   lines: LineTotals[];
 };
 
+/** Returns the sum of quantity times rate, before the discount and any extra tax. */
+export function sumGross(lines: readonly Pick<BillLine, 'quantityMilli' | 'ratePaise'>[]): number {
+  return sumItems(lines, (line) => multiplyRate(line.ratePaise, line.quantityMilli));
+}
+
 export function computeBillTotals(input: BillTotalsInput): BillTotals {
   const grossAmounts = input.lines.map((line) => multiplyRate(line.ratePaise, line.quantityMilli));
   const discounts = distributeDiscount(input.discountPaise, grossAmounts);

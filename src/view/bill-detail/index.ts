@@ -1,0 +1,1 @@
+export { BillDetailView } from './ui/BillDetailView';

@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { billMessages, getBillBalance } from '~/entity/bill';
+import { useTranslation } from '~/shared/i18n';
+import { useShopStore } from '~/shared/storage';
+import { Button } from '~/shared/ui';
+import { BillReturns } from '~/widget/bill-returns';
+import { CancelBillSheet, RefundSheet } from '~/widget/corrections';
+import { QuickPaySheet } from '~/widget/quick-pay';
+
+import type { BillPage } from '../../api/readBillPage';
+import { messages } from '../../locales';
+import { BillLines } from '../BillLines';
+import { BillOrigin } from '../BillOrigin';
+import { BillPayments } from '../BillPayments';
+import { BillSummaryCard } from '../BillSummaryCard';
+import { BillTotalsCard } from '../BillTotalsCard';
+import { BuyerRow } from '../BuyerRow';
+import { CancellationNotice } from '../CancellationNotice';
+
+export function BillContent({ page }: { page: BillPage }) {
+  const t = useTranslation(messages);
+  const translateBill = useTranslation(billMessages);
+  const store = useShopStore();
+  const [sheetName, setSheetName] = useState<'quickPay' | 'cancel' | 'refund' | null>(null);
+  const { details, credits, refundablePaise } = page;
+  const { bill, cancellation } = details;
+  const balance = getBillBalance(store, details);
+  const closeSheet = () => setSheetName(null);
+  // `replace` keeps the stack flat over a day of bills.
+  const openNewBill = (query = '') => router.replace(`/bills/new${query}`);
+
+  return (
+    <>
+      <BillSummaryCard bill={bill} balance={balance} />
+      {cancellation ? (
+        <CancellationNotice
+          cancellation={cancellation}
+          refundablePaise={refundablePaise}
+          onRefund={() => setSheetName('refund')}
+          onCopy={() => openNewBill(`?copyBillId=${bill.id}&copyBillDate=${bill.date}`)}
+        />
+      ) : (
+        <View className="flex-row gap-3">
+          <Button
+            variant="secondary"
+            icon="add"
+            className="flex-1"
+            label={translateBill('newBill')}
+            onPress={() => openNewBill()}
+          />
+          {balance.duePaise > 0 && (
+            <Button
+              variant="secondary"
+              icon="cash-outline"
+              className="flex-1"
+              label={t('quickPay')}
+              onPress={() => setSheetName('quickPay')}
+            />
+          )}
+        </View>
+      )}
+      <View>
+        <BuyerRow bill={bill} />
+        <BillLines lines={bill.lines} />
+      </View>
+      <BillTotalsCard bill={bill} />
+      {!cancellation && (
+        <BillPayments details={details} credits={credits} duePaise={balance.duePaise} />
+      )}
+      <BillReturns details={details} />
+      {store.isOwner && !cancellation && (
+        <Button
+          variant="danger"
+          icon="close-circle-outline"
+          label={t('cancelBill')}
+          onPress={() => setSheetName('cancel')}
+        />
+      )}
+      <BillOrigin bill={bill} />
+
+      {bill.customerId !== null && (
+        <QuickPaySheet
+          isOpen={sheetName === 'quickPay'}
+          onClose={closeSheet}
+          customerId={bill.customerId}
+        />
+      )}
+      <CancelBillSheet isOpen={sheetName === 'cancel'} onClose={closeSheet} bill={bill} />
+      <RefundSheet
+        isOpen={sheetName === 'refund'}
+        onClose={closeSheet}
+        customerId={bill.customerId}
+        bill={bill}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { useTranslation } from '~/shared/i18n';
+import { useShopQuery } from '~/shared/storage';
+import { Button, EmptyState, QueryResult, Screen, Skeleton } from '~/shared/ui';
+import { BillActions } from '~/widget/bill-actions';
+
+import { readBillPage } from '../../api/readBillPage';
+import { messages } from '../../locales';
+import { BillContent } from '../BillContent';
+
+export function BillDetailView() {
+  const t = useTranslation(messages);
+  const { billId, date = '' } = useLocalSearchParams<{ billId: string; date?: string }>();
+  const query = useShopQuery(['billPage', billId, date], (store) =>
+    readBillPage(store, { id: billId, date })
+  );
+  const bill = query.data?.details.bill;
+
+  return (
+    <Screen title={bill?.number ?? t('title')} footer={bill && <BillActions bill={bill} />}>
+      <QueryResult query={query} skeleton={<Skeleton hasCard />}>
+        {(page) =>
+          page ? (
+            <BillContent page={page} />
+          ) : (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('notFoundTitle')}
+              message={t('notFoundMessage')}>
+              <Button label={t('allBills')} onPress={() => router.dismissTo('/bills')} />
+            </EmptyState>
+          )
+        }
+      </QueryResult>
+    </Screen>
+  );
+}

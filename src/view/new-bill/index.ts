@@ -1,0 +1,1 @@
+export { NewBillView } from './ui/NewBillView';

@@ -1,0 +1,2 @@
+export { BillEditor } from './ui/BillEditor';
+export { useOpenedEditor } from './ui/useOpenedEditor';

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+
+import { billMessages } from '~/entity/bill';
+import type { BillRecord } from '~/shared/api';
+import { useTranslation } from '~/shared/i18n';
+import { confirm, IconButton, Screen } from '~/shared/ui';
+
+import { messages } from '../../locales';
+import type { OpenedEditor } from '../../model/openEditor';
+import { BillOptions } from '../BillOptions';
+import { BillTypeSelector } from '../BillTypeSelector';
+import { CustomerCard } from '../CustomerCard';
+import { EditorFooter } from '../EditorFooter';
+import { BillIssueNotices, DraftNotices } from '../EditorNotices';
+import type { SheetName } from '../editorProps';
+import { EditorSheets } from '../EditorSheets';
+import { LineList } from '../LineList';
+import { ProductSuggestions } from '../ProductSuggestions';
+import { useDraftConflict } from '../useDraftConflict';
+import { useEditorRefresh } from '../useEditorRefresh';
+import { useEditorState } from '../useEditorState';
+
+interface BillEditorProps {
+  openedEditor: OpenedEditor;
+  onSaved: (bill: BillRecord) => void;
+}
+
+/** Each part selects its own state, so a keystroke re-renders only its line and the footer. */
+export function BillEditor({ openedEditor, onSaved }: BillEditorProps) {
+  const t = useTranslation(messages);
+  const translateBill = useTranslation(billMessages);
+  const { editor, restoredDraftId } = openedEditor;
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const hasLines = useEditorState(editor, ({ draft }) => draft.lines.length > 0);
+  const editorProps = { editor, onOpenSheet: setSheetName };
+  useEditorRefresh(editor);
+  useDraftConflict(openedEditor);
+
+  async function confirmClear() {
+    const isConfirmed = await confirm({
+      title: t('clearTitle'),
+      message: t('clearMessage'),
+      confirmLabel: t('clearBill'),
+      isDestructive: true,
+    });
+    if (isConfirmed) editor.clearDraft();
+  }
+
+  return (
+    <>
+      <Screen
+        title={translateBill('newBill')}
+        actions={
+          hasLines && (
+            <IconButton
+              icon="refresh-outline"
+              accessibilityLabel={t('clearBill')}
+              onPress={() => void confirmClear()}
+            />
+          )
+        }
+        footer={hasLines && <EditorFooter {...editorProps} onSaved={onSaved} />}>
+        <DraftNotices editor={editor} restoredDraftId={restoredDraftId} />
+        <CustomerCard {...editorProps} />
+        <BillTypeSelector editor={editor} />
+        {hasLines ? (
+          <>
+            <LineList {...editorProps} />
+            <BillOptions {...editorProps} />
+            <BillIssueNotices {...editorProps} />
+          </>
+        ) : (
+          <ProductSuggestions {...editorProps} />
+        )}
+      </Screen>
+      <EditorSheets editor={editor} sheetName={sheetName} onClose={() => setSheetName(null)} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { listProductsBySales } from '~/entity/bill-draft/core';
+import { ProductRow } from '~/entity/product';
+import { useTranslation } from '~/shared/i18n';
+import { useShopValue } from '~/shared/storage';
+import { SectionHeader } from '~/shared/ui';
+
+import { messages } from '../../locales';
+import { AddProductButton } from '../AddProductButton';
+import type { EditorProps } from '../editorProps';
+import { NoProducts } from '../NoProducts';
+import { useAddProduct } from '../useAddProduct';
+
+const SUGGESTION_COUNT = 6;
+
+/** Fills an empty bill with the most frequent products, each one tap away. */
+export function ProductSuggestions({ editor, onOpenSheet }: EditorProps) {
+  const t = useTranslation(messages);
+  const products = useShopValue(listProductsBySales);
+  const addToDraft = useAddProduct(editor);
+  if (products.length === 0) return <NoProducts />;
+
+  return (
+    <View>
+      <AddProductButton onOpenSheet={onOpenSheet} />
+      <SectionHeader title={t('frequentProducts')} />
+      {products.slice(0, SUGGESTION_COUNT).map((stock) => (
+        <ProductRow key={stock.product.id} stock={stock} onPress={() => addToDraft(stock)} />
+      ))}
+    </View>
+  );
+}
