@@ -18,7 +18,6 @@ SELECT_CALLER = (
         ShopRow.change_counter,
         ShopRow.sync_epoch,
         MemberRow.role,
-        DeviceRow.letter,
         DeviceRow.token_version,
         DeviceRow.last_sync_at,
     )
@@ -36,7 +35,6 @@ class Caller:
     shop_id: str
     member_id: str
     device_id: str
-    device_letter: str
     role: Role
     is_revoked: bool
     last_sync_at: datetime | None
@@ -62,7 +60,6 @@ async def load_caller(
         shop_id=claims.shop_id,
         member_id=claims.member_id,
         device_id=claims.device_id,
-        device_letter=row.letter,
         role=Role(row.role),
         is_revoked=claims.token_version < row.token_version,
         last_sync_at=row.last_sync_at,

@@ -20,11 +20,15 @@ def check_staff_permissions(
     stored_keys: Set[RecordKey],
     stored_mutation_keys: Set[MutationKey],
 ) -> Rejections:
-    """Allow only the caller's own bills, payments and new customers, and replays of them."""
+    """Allow only the caller's own bills, payments and new customers, and replays of them.
+
+    The device letter is not checked: after a database restore a phone uploads its member's records
+    from earlier installations too.
+    """
     seen_keys = set(stored_keys)
     seen_mutation_keys = set(stored_mutation_keys)
     for index, record in records.items():
-        if (record.author_id, record.device_letter) != (caller.member_id, caller.device_letter):
+        if record.author_id != caller.member_id:
             yield index, RejectionCode.FORBIDDEN_FOR_ROLE
         elif record.type == "customer":
             is_new = record.key not in seen_keys and not (record.is_deleted or record.is_archived)
