@@ -4,6 +4,7 @@ export { getOutstanding } from './api/getOutstanding';
 export { getOutstandingTotals } from './api/getOutstandingTotals';
 export { ledgerProjection } from './api/ledgerProjection';
 export { readAccount } from './api/readAccount';
+export { readPayment, type PaymentKey } from './api/readPayment';
 export { readRefundablePaise, type RefundSource } from './api/readRefundablePaise';
 export { savePayment } from './api/savePayment';
 export { saveRefund } from './api/saveRefund';

@@ -1,0 +1,3 @@
+export { CancelBillSheet } from './ui/CancelBillSheet';
+export { RefundSheet } from './ui/RefundSheet';
+export { VoidPaymentSheet } from './ui/VoidPaymentSheet';

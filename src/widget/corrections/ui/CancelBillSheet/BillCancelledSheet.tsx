@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { BillRecord } from '~/shared/api';
+import { commonMessages, useTranslation } from '~/shared/i18n';
+import { formatMoney } from '~/shared/lib';
+import { Button, Notice, Sheet } from '~/shared/ui';
+
+import { messages } from '../../locales';
+import { RefundSheet } from '../RefundSheet';
+import { useRefundablePaise } from '../useRefundablePaise';
+
+/** Offers what can follow a cancellation: a corrected copy, and a refund of the freed money. */
+export function BillCancelledSheet({ bill, onClose }: { bill: BillRecord; onClose: () => void }) {
+  const t = useTranslation(messages);
+  const translateCommon = useTranslation(commonMessages);
+  const [isRefundOpen, setIsRefundOpen] = useState(false);
+  const source = { customerId: bill.customerId, bill };
+  const { data: refundablePaise = 0 } = useRefundablePaise(source);
+
+  function copyBill() {
+    onClose();
+    router.navigate(`/bills/new?copyBillId=${bill.id}&copyBillDate=${bill.date}`);
+  }
+
+  const footer = (
+    <>
+      <Button icon="copy-outline" label={t('copyBill')} onPress={copyBill} />
+      {refundablePaise > 0 && (
+        <Button
+          variant="secondary"
+          label={t('recordRefund')}
+          onPress={() => setIsRefundOpen(true)}
+        />
+      )}
+      <Button variant="neutral" label={translateCommon('done')} onPress={onClose} />
+    </>
+  );
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        onClose={onClose}
+        title={t('cancelled', { number: bill.number })}
+        footer={footer}>
+        <Notice tone="primary" message={t('stockRestored')} />
+        {refundablePaise > 0 && (
+          <Notice
+            icon="wallet-outline"
+            message={t(bill.customerId ? 'customerUnallocated' : 'walkInUnallocated', {
+              amount: formatMoney(refundablePaise),
+            })}
+          />
+        )}
+      </Sheet>
+      <RefundSheet {...source} isOpen={isRefundOpen} onClose={() => setIsRefundOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useController } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+import { z } from 'zod';
+
+import { PaymentModeControl, saveRefund, type RefundSource } from '~/entity/ledger';
+import { useTranslation } from '~/shared/i18n';
+import { formatAmountInput, formatMoney } from '~/shared/lib';
+import { useShopStore } from '~/shared/storage';
+import {
+  Button,
+  FormTextField,
+  positiveAmountSchema,
+  useFormSubmit,
+  useToast,
+  useZodForm,
+} from '~/shared/ui';
+
+import { messages } from '../../locales';
+
+interface RefundFormProps {
+  source: RefundSource;
+  refundablePaise: number;
+  onSaved: () => void;
+}
+
+export function RefundForm({ source, refundablePaise, onSaved }: RefundFormProps) {
+  const t = useTranslation(messages);
+  const store = useShopStore();
+  const { showSuccess } = useToast();
+  const amount = formatMoney(refundablePaise);
+  const schema = z.object({
+    amountPaise: positiveAmountSchema.refine(
+      (paise) => paise <= refundablePaise,
+      t('refundTooLarge', { amount })
+    ),
+    mode: z.enum(['cash', 'upi']),
+  });
+  const form = useZodForm(schema, {
+    amountPaise: formatAmountInput(refundablePaise),
+    mode: 'cash',
+  });
+  const { field: modeField } = useController({ control: form.control, name: 'mode' });
+  const submit = useFormSubmit(form, async (values) => {
+    await saveRefund(store, source, values);
+    showSuccess(t('refundSaved'));
+    onSaved();
+  });
+
+  return (
+    <>
+      <View>
+        <FormTextField
+          isLarge
+          control={form.control}
+          name="amountPaise"
+          kind="amount"
+          label={t('refundAmount')}
+          hint={t('refundable', { amount })}
+          onSubmitEditing={Keyboard.dismiss}
+        />
+        <PaymentModeControl value={modeField.value} onChange={modeField.onChange} />
+      </View>
+      <Button label={t('saveRefund')} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { QuickPaySheet } from './ui/QuickPaySheet';
+export { ReceiptButton } from './ui/ReceiptButton';

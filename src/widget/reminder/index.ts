@@ -1,0 +1,3 @@
+export { ReminderButton } from './ui/ReminderButton';
+export { ReminderStatus } from './ui/ReminderStatus';
+export { useReminderDates, useSendReminder } from './ui/useReminders';

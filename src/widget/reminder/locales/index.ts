@@ -1,0 +1,40 @@
+import { defineMessages } from '~/shared/i18n/core';
+
+export const messages = defineMessages({
+  en: {
+    remind: 'Remind',
+    remindCustomer: 'Remind {{name}} on WhatsApp',
+    noPhone: 'No mobile number, so no reminder can be sent.',
+    lastReminded: 'Last reminded: {{date}}',
+    greeting: 'Namaskar {{name}},',
+    outstanding: 'Your outstanding at {{shop}} is {{amount}}.',
+    otherDebits: { one: '1 more bill: {{amount}}', other: '{{count}} more bills: {{amount}}' },
+    lessAdvance: 'Less already paid: {{amount}}',
+    payByUpi: 'You can pay by UPI to {{upiId}}',
+    closing: 'Please pay at your earliest. Thank you.',
+  },
+  mr: {
+    remind: 'आठवण',
+    remindCustomer: '{{name}} यांना WhatsApp वर आठवण करा',
+    noPhone: 'मोबाईल नंबर नाही, त्यामुळे आठवण पाठवता येत नाही.',
+    lastReminded: 'शेवटची आठवण: {{date}}',
+    greeting: 'नमस्कार {{name}},',
+    outstanding: '{{shop}} येथे आपली {{amount}} बाकी आहे.',
+    otherDebits: { one: 'आणखी 1 बिल: {{amount}}', other: 'आणखी {{count}} बिले: {{amount}}' },
+    lessAdvance: 'वजा आधीचे जमा: {{amount}}',
+    payByUpi: 'UPI ने पैसे पाठवू शकता: {{upiId}}',
+    closing: 'कृपया लवकर जमा करा. धन्यवाद.',
+  },
+  hi: {
+    remind: 'याद दिलाएँ',
+    remindCustomer: '{{name}} को WhatsApp पर याद दिलाएँ',
+    noPhone: 'मोबाइल नंबर नहीं है, इसलिए याद नहीं दिला सकते।',
+    lastReminded: 'पिछली याद: {{date}}',
+    greeting: 'नमस्ते {{name}},',
+    outstanding: '{{shop}} में आपका {{amount}} बकाया है।',
+    otherDebits: { one: '1 और बिल: {{amount}}', other: '{{count}} और बिल: {{amount}}' },
+    lessAdvance: 'पहले से जमा घटाकर: {{amount}}',
+    payByUpi: 'UPI से पैसे भेज सकते हैं: {{upiId}}',
+    closing: 'कृपया जल्दी जमा करें। धन्यवाद।',
+  },
+});

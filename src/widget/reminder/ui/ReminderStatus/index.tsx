@@ -1,0 +1,23 @@
+import type { CustomerRecord } from '~/shared/api';
+import { useFormatter, useTranslation } from '~/shared/i18n';
+import { Text, useToday } from '~/shared/ui';
+
+import { messages } from '../../locales';
+import { useReminderDates } from '../useReminders';
+
+/** Says when the customer was last reminded, or why no reminder can be sent. */
+export function ReminderStatus({ customer }: { customer: CustomerRecord }) {
+  const t = useTranslation(messages);
+  const today = useToday();
+  const { formatRelativeDate } = useFormatter();
+  const date = useReminderDates().data?.get(customer.id);
+  const text = customer.phone
+    ? date && t('lastReminded', { date: formatRelativeDate(date, today) })
+    : t('noPhone');
+  if (!text) return null;
+  return (
+    <Text variant="caption" color="secondary">
+      {text}
+    </Text>
+  );
+}
