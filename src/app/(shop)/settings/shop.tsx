@@ -1,10 +1,13 @@
 import { ErrorBoundary } from '~/shared/ui';
 import { ShopDetailsView } from '~/view/shop-details';
+import { OwnerOnly } from '~/widget/owner-only';
 
 export default function ShopDetailsRoute() {
   return (
     <ErrorBoundary>
-      <ShopDetailsView />
+      <OwnerOnly>
+        <ShopDetailsView />
+      </OwnerOnly>
     </ErrorBoundary>
   );
 }

@@ -15,7 +15,9 @@ export function SheetHandle() {
 }
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return <View style={style} className="rounded-t-3xl bg-background" />;
+  return (
+    <View style={style} className="rounded-t-3xl border border-b-0 border-border bg-background" />
+  );
 }
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps) {

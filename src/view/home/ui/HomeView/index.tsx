@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { useFormatter, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import { Button, IconButton, TabScreen, useToday } from '~/shared/ui';
 import { OverReturnNotices } from '~/widget/bill-returns';
+import { QuickPaySheet } from '~/widget/quick-pay';
 import { SyncBanner } from '~/widget/sync-banner';
 
 import { messages } from '../../locales';
@@ -17,6 +19,7 @@ export function HomeView() {
   const { formatWeekdayDate } = useFormatter();
   const today = useToday();
   const { shop } = useShopStore();
+  const [isQuickPayOpen, setIsQuickPayOpen] = useState(false);
   return (
     <TabScreen
       title={shop.name}
@@ -37,10 +40,18 @@ export function HomeView() {
           onPress={() => router.navigate('/bills/new')}
           className="flex-1"
         />
+        <Button
+          variant="secondary"
+          icon="cash-outline"
+          label={t('quickPay')}
+          onPress={() => setIsQuickPayOpen(true)}
+          className="flex-1"
+        />
       </View>
       <StockAlerts />
       <OverReturnNotices />
       <RecentBills />
+      <QuickPaySheet isOpen={isQuickPayOpen} onClose={() => setIsQuickPayOpen(false)} />
     </TabScreen>
   );
 }

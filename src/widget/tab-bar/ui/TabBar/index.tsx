@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
 import { useTranslation } from '~/shared/i18n';
+import { useShopStore } from '~/shared/storage';
 import { Icon, Pressable, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -16,6 +17,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useTranslation(messages);
+  const { isOwner } = useShopStore();
   return (
     <View
       role="tablist"
@@ -23,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ paddingBottom: insets.bottom }}>
       {TABS.map(({ name, icon }) => {
         const route = state.routes.find((candidate) => candidate.name === name);
-        if (!route) return null;
+        if (!route || (name === 'reports' && !isOwner)) return null;
         const isSelected = route === state.routes[state.index];
         const color = isSelected ? 'primary' : 'secondary';
         return (
