@@ -6,4 +6,5 @@ export {
 } from './api/overReturnProjection';
 export { saveSalesReturn } from './api/saveSalesReturn';
 export { deriveRefundId } from './model/deriveRefundId';
+export { hasReturnableLines } from './model/hasReturnableLines';
 export * from './model/prorateReturn';

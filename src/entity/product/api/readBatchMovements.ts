@@ -3,15 +3,14 @@ import {
   readList,
   scanHistory,
   type DatabaseReader,
-  type ImmutableRecord,
   type ScanOptions,
 } from '~/shared/storage/core';
 
-import { listStockChanges } from '../model/listStockChanges';
+import { isStockRecord, listStockChanges, type StockRecord } from '../model/listStockChanges';
 import { batchDateIndex } from '../model/stockTables';
 
 export interface BatchMovement {
-  record: ImmutableRecord;
+  record: StockRecord;
   quantityMilli: number;
 }
 
@@ -34,7 +33,7 @@ export async function readBatchMovements(
     reader,
     dates ?? (await readBatchDates(reader, batchId)),
     ({ records, revokedIds }) => {
-      for (const record of records) {
+      for (const record of records.filter(isStockRecord)) {
         const changes = listStockChanges(record).filter((change) => change.batchId === batchId);
         if (changes.length === 0 || revokedIds.has(record.id)) continue;
         movements.push({

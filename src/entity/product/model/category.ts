@@ -7,7 +7,7 @@ import { categoryMessages } from '../locales/categories';
 /** The display order. Categories that the owner added have no kind. */
 const KIND_ORDER: (CategoryKind | null)[] = ['fertilizer', 'pesticide', 'seed', 'fungicide', null];
 
-export type CategoryDefaults = Pick<ProductRecord, 'hsn' | 'gstRate' | 'unit'>;
+type CategoryDefaults = Pick<ProductRecord, 'gstRate' | 'unit'> & { hsn: string };
 
 /** The most common values since 22 September 2025. Suggestions only: HSN 3808 has two rates. */
 export const CATEGORY_DEFAULTS: Record<CategoryKind, CategoryDefaults> = {

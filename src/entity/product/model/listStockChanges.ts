@@ -1,10 +1,16 @@
-import type { ImmutableRecord } from '~/shared/storage/core';
+import type { ImmutableRecord, RecordOfType } from '~/shared/storage/core';
 
 export interface StockChange {
   productId: string;
   batchId: string;
   /** Negative when stock leaves the shop. */
   quantityMilli: number;
+}
+
+export type StockRecord = RecordOfType<'stockMovement' | 'salesReturn' | 'bill'>;
+
+export function isStockRecord(record: ImmutableRecord): record is StockRecord {
+  return record.type === 'stockMovement' || record.type === 'salesReturn' || record.type === 'bill';
 }
 
 /** Returns what `record` does to stock, as long as it is not revoked. */

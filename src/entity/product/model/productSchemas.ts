@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { zGstRate, zUnit } from '~/shared/api';
-import { MAX_BATCH_NUMBER_LENGTH, normalizeDigits } from '~/shared/lib';
+import { formatAmountInput, MAX_BATCH_NUMBER_LENGTH, normalizeDigits } from '~/shared/lib';
 import {
   amountSchema,
   createParsedSchema,
@@ -11,6 +11,8 @@ import {
   positiveQuantitySchema,
   quantitySchema,
 } from '~/shared/ui/core';
+
+import type { BatchFields } from './createReceiptRecords';
 
 /** Parses an HSN code of 4, 6 or 8 digits. Returns null for any other `text`. */
 export function parseHsn(text: string): string | null {
@@ -52,3 +54,14 @@ export const receiptSchema = batchSchema.extend({
   supplier: makeOptional(createTextSchema()),
   invoiceNumber: makeOptional(createTextSchema()),
 });
+
+/** The inverse of `batchSchema`. */
+export function createBatchInput(batch: BatchFields): z.input<typeof batchSchema> {
+  const { batchNumber, expiryDate, costPaise, mrpPaise } = batch;
+  return {
+    batchNumber,
+    expiryDate: { precision: expiryDate === null ? 'none' : 'date', date: expiryDate },
+    costPaise: costPaise === null ? '' : formatAmountInput(costPaise),
+    mrpPaise: mrpPaise === null ? '' : formatAmountInput(mrpPaise),
+  };
+}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { BillDetails } from '~/entity/bill';
-import { listRemainingQuantities } from '~/entity/sales-return';
+import { hasReturnableLines, listRemainingQuantities } from '~/entity/sales-return';
 import type { SalesReturnRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
@@ -23,7 +23,6 @@ export function BillReturns({ details }: { details: BillDetails }) {
   if (isCancelled) return null;
 
   const remainingQuantities = listRemainingQuantities(bill, returns);
-  const canReturn = isOwner && remainingQuantities.some((remainingMilli) => remainingMilli > 0);
   return (
     <>
       {isOwner && <OverReturnWarning bill={bill} remainingQuantities={remainingQuantities} />}
@@ -40,7 +39,7 @@ export function BillReturns({ details }: { details: BillDetails }) {
           ))}
         </View>
       )}
-      {canReturn && (
+      {isOwner && hasReturnableLines(details) && (
         <Button
           variant="neutral"
           icon="return-down-back-outline"

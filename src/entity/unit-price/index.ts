@@ -1,0 +1,1 @@
+export { computeUnitTotals } from './model/computeUnitTotals';

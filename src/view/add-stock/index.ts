@@ -1,0 +1,1 @@
+export { AddStockView } from './ui/AddStockView';

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { computeUnitTotals } from '~/entity/unit-price';
+import type { ProductRecord } from '~/shared/api';
+import { useTranslation } from '~/shared/i18n';
+import { formatMoney, parseAmount } from '~/shared/lib';
+import { useShopStore } from '~/shared/storage';
+import { Notice } from '~/shared/ui';
+
+import { messages } from '../../locales';
+
+/** Renders nothing unless the customer would pay more than the typed MRP. */
+export function MrpWarning({ product, mrpText }: { product: ProductRecord; mrpText: string }) {
+  const t = useTranslation(messages);
+  const { shop } = useShopStore();
+  const mrpPaise = parseAmount(mrpText);
+  const chargesGst = shop.gstin !== null && !shop.isComposition;
+  const pricePaise = chargesGst ? computeUnitTotals(product).totalPaise : product.salePricePaise;
+  if (mrpPaise === null || pricePaise <= mrpPaise) return null;
+  return (
+    <View className="pb-2">
+      <Notice tone="warning" message={t('aboveMrp', { price: formatMoney(pricePaise) })} />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { defineMessages } from '~/shared/i18n/core';
+
+export const messages = defineMessages({
+  en: {
+    title: 'Categories',
+    add: 'Add category',
+    edit: 'Edit category',
+    name: 'Category name',
+    placeholder: 'Herbicide',
+    duplicateName: 'This category already exists',
+    productCount: { one: '1 product', other: '{{count}} products' },
+    inUse: 'To delete this category, first move its products to another one.',
+    deleteTitle: 'Delete {{name}}?',
+    deleteMessage: 'It has no products, so nothing else changes.',
+    deleted: 'Category deleted',
+  },
+  mr: {
+    title: 'मालाचे प्रकार',
+    add: 'नवीन प्रकार जोडा',
+    edit: 'प्रकार बदला',
+    name: 'प्रकाराचे नाव',
+    placeholder: 'तणनाशक',
+    duplicateName: 'हा प्रकार आधीच आहे',
+    productCount: { one: '1 माल', other: '{{count}} माल' },
+    inUse: 'हा प्रकार हटवण्यासाठी आधी त्यातील माल दुसऱ्या प्रकारात हलवा.',
+    deleteTitle: '{{name}} हटवायचा?',
+    deleteMessage: 'यात माल नाही, त्यामुळे बाकी काही बदलणार नाही.',
+    deleted: 'प्रकार हटवला',
+  },
+  hi: {
+    title: 'माल के प्रकार',
+    add: 'नया प्रकार जोड़ें',
+    edit: 'प्रकार बदलें',
+    name: 'प्रकार का नाम',
+    placeholder: 'खरपतवारनाशक',
+    duplicateName: 'यह प्रकार पहले से है',
+    productCount: { one: '1 माल', other: '{{count}} माल' },
+    inUse: 'यह प्रकार हटाने के लिए पहले इसका माल दूसरे प्रकार में डालें।',
+    deleteTitle: '{{name}} हटाएँ?',
+    deleteMessage: 'इसमें माल नहीं है, इसलिए बाकी कुछ नहीं बदलेगा।',
+    deleted: 'प्रकार हटाया',
+  },
+});

@@ -1,0 +1,1 @@
+export { ProductDetailView } from './ui/ProductDetailView';

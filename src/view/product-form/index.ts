@@ -1,0 +1,2 @@
+export { EditProductView } from './ui/EditProductView';
+export { NewProductView } from './ui/NewProductView';

@@ -1,0 +1,1 @@
+export { SalesReturnView } from './ui/SalesReturnView';

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { BuyerAvatar, type BillDetails } from '~/entity/bill';
+import { prorateReturn, saveSalesReturn } from '~/entity/sales-return';
+import type { PaymentMode } from '~/shared/api';
+import { commonMessages, useFormatter, useTranslation } from '~/shared/i18n';
+import { formatMoney, formatQuantity } from '~/shared/lib';
+import { useShopStore } from '~/shared/storage';
+import {
+  Button,
+  Card,
+  confirm,
+  ListRow,
+  Screen,
+  SectionHeader,
+  useGoBack,
+  useSingleFlight,
+  useToast,
+  useUnsavedChangesGuard,
+} from '~/shared/ui';
+
+import { messages } from '../../locales';
+import { parseReturnLines } from '../../model/parseReturnLines';
+import { ReturnLine } from '../ReturnLine';
+import { Settlement } from '../Settlement';
+
+export function ReturnForm({ details }: { details: BillDetails }) {
+  const t = useTranslation(messages);
+  const translateCommon = useTranslation(commonMessages);
+  const { formatDate } = useFormatter();
+  const store = useShopStore();
+  const goBack = useGoBack();
+  const { showSuccess } = useToast();
+  const { bill, returns } = details;
+  const [texts, setTexts] = useState<Record<number, string>>({});
+  const [refundMode, setRefundMode] = useState<PaymentMode | null>(bill.customerId ? null : 'cash');
+  const lines = parseReturnLines(details, texts);
+  const quantitiesMilli = lines.map((line) => line.quantityMilli);
+  const totals = prorateReturn(bill, returns, quantitiesMilli);
+  const hasLines = totals.lines.length > 0;
+  const hasErrors = lines.some((line) => line.error !== null);
+  const disableGuard = useUnsavedChangesGuard(hasLines);
+
+  const [submit] = useSingleFlight(async () => {
+    const isConfirmed = await confirm({
+      title: t('confirmTitle', { amount: formatMoney(totals.totalPaise) }),
+      message: t('confirmMessage'),
+      confirmLabel: t('save'),
+    });
+    if (!isConfirmed) return;
+    await saveSalesReturn(store, { billKey: bill, quantitiesMilli, refundMode });
+    showSuccess(t('saved'));
+    disableGuard();
+    goBack();
+  }, translateCommon('saveFailed'));
+
+  function selectAll() {
+    setTexts({ ...lines.map((line) => formatQuantity(line.remainingMilli)) });
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={<Button label={t('save')} isDisabled={!hasLines || hasErrors} onPress={submit} />}>
+      <Card className="py-0">
+        <ListRow
+          leading={<BuyerAvatar name={bill.buyer?.name} />}
+          title={bill.buyer?.name ?? translateCommon('walkIn')}
+          subtitle={`${bill.number} · ${formatDate(bill.date)}`}
+          value={formatMoney(bill.totalPaise)}
+          hasDivider={false}
+        />
+      </Card>
+      <SectionHeader
+        size="large"
+        title={t('question')}
+        trailing={<Button variant="text" label={t('returnAll')} onPress={selectAll} />}
+      />
+      {lines.map((line, lineIndex) => (
+        <ReturnLine
+          key={lineIndex}
+          line={line}
+          creditPaise={totals.lines.find((other) => other.lineIndex === lineIndex)?.amountPaise}
+          onChangeText={(text) => setTexts({ ...texts, [lineIndex]: text })}
+        />
+      ))}
+      {hasLines && (
+        <Settlement
+          details={details}
+          totals={totals}
+          refundMode={refundMode}
+          onChange={setRefundMode}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { OwnerOnly } from './ui/OwnerOnly';
