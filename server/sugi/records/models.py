@@ -11,7 +11,15 @@ class RecordRow(Model):
 
     __tablename__ = "records"
     __table_args__ = (
-        Index(None, "shop_id", "change_number", unique=True),
+        # Every row satisfies the predicate. It reserves this index for queries that repeat it, so
+        # that a lookup by id in a shop without statistics cannot scan the shop through it.
+        Index(
+            None,
+            "shop_id",
+            "change_number",
+            unique=True,
+            postgresql_where=text("change_number > 0"),
+        ),
         Index(None, "shop_id", "target_id", postgresql_where=text("target_id IS NOT NULL")),
     )
 

@@ -11,18 +11,25 @@ from sugi.records.conflicts import MutationKey
 from sugi.records.references import list_references
 from sugi.records.schemas import SyncRecord, record_adapter
 
-SELECT_RECORDS = text("""
-    SELECT type, id::text, body FROM records
-    WHERE shop_id = :shop_id AND id = ANY(string_to_array(:ids, ',')::uuid[])
-""")
-SELECT_CORRECTIONS = text("""
-    SELECT body FROM records
-    WHERE shop_id = :shop_id AND target_id = ANY(string_to_array(:ids, ',')::uuid[])
-""")
-SELECT_MUTATIONS = text("""
-    SELECT record_type, record_id::text, mutation_id::text FROM mutations
-    WHERE shop_id = :shop_id AND mutation_id = ANY(string_to_array(:ids, ',')::uuid[])
-""")
+
+def build_lookup(columns: str, table: str, id_column: str) -> TextClause:
+    # With `id = ANY(...)` or a plain join, the planner reads all rows of a shop whose size it
+    # underestimates. OFFSET 0 keeps the subquery from being flattened into such a join.
+    return text(f"""
+        SELECT found.*
+        FROM unnest(string_to_array(:ids, ',')::uuid[]) AS requested_id, LATERAL (
+            SELECT {columns} FROM {table}
+            WHERE shop_id = :shop_id AND {id_column} = requested_id
+            OFFSET 0
+        ) AS found
+    """)
+
+
+SELECT_RECORDS = build_lookup("type, id::text, body", "records", "id")
+SELECT_CORRECTIONS = build_lookup("body", "records", "target_id")
+SELECT_MUTATIONS = build_lookup(
+    "record_type, record_id::text, mutation_id::text", "mutations", "mutation_id"
+)
 
 
 async def select_by_ids(

@@ -15,7 +15,8 @@ from sugi.records.schemas import SyncRecord, record_adapter
 from sugi.records.sums import compute_sum_deltas
 from sugi.shops.changes import CHANGE_CHANNEL
 
-# One round trip for any number of records. Each row set is one JSON parameter.
+# One round trip for any number of records. Each row set is one JSON parameter. Bodies are passed
+# one per line instead, which saves escaping and parsing them; compact JSON has no raw newline.
 WRITE_CHANGES = text("""
     WITH shop AS (
         UPDATE shops SET change_counter = change_counter + :record_count
@@ -24,8 +25,10 @@ WRITE_CHANGES = text("""
     ), written_records AS (
         INSERT INTO records (shop_id, id, type, change_number, device_letter, target_id, body)
         SELECT shop_id, id, type, change_counter - :record_count + ordinal, letter, target_id, body
-        FROM shop, json_to_recordset(:records)
-            AS (id uuid, type text, ordinal int, letter text, target_id uuid, body text)
+        FROM shop, ROWS FROM (
+            json_to_recordset(:records) AS (id uuid, type text, letter text, target_id uuid),
+            unnest(string_to_array(:bodies, chr(10)))
+        ) WITH ORDINALITY AS pushed (id, type, letter, target_id, body, ordinal)
         ON CONFLICT (shop_id, id, type) DO UPDATE
         SET change_number = excluded.change_number,
             device_letter = excluded.device_letter,
@@ -68,9 +71,7 @@ async def store_records(
         return
 
     related = await load_related_records(session, shop_id, winners, stored_bodies)
-    record_rows = [
-        build_record_row(record, ordinal) for ordinal, record in enumerate(winners.values(), 1)
-    ]
+    record_rows = [build_record_row(record) for record in winners.values()]
     mutation_rows = [
         {"mutation_id": record.mutation_id, "record_id": record.id, "record_type": record.type}
         for record in records
@@ -85,6 +86,7 @@ async def store_records(
         "channel": CHANGE_CHANNEL,
         "record_count": len(record_rows),
         "records": to_json(record_rows).decode(),
+        "bodies": "\n".join(record.model_dump_json() for record in winners.values()),
         "mutations": to_json(mutation_rows).decode(),
         "sum_deltas": to_json(sum_rows).decode(),
     }
@@ -110,13 +112,11 @@ async def load_related_records(
     return related
 
 
-def build_record_row(record: SyncRecord, ordinal: int) -> dict[str, object]:
+def build_record_row(record: SyncRecord) -> dict[str, object]:
     corrected_key = get_corrected_key(record)
     return {
         "id": record.id,
         "type": record.type,
-        "ordinal": ordinal,
         "letter": record.device_letter,
         "target_id": corrected_key[1] if corrected_key else None,
-        "body": record.model_dump_json(),
     }

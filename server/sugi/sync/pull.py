@@ -21,7 +21,7 @@ SELECT_PAGE = text("""
             sum(octet_length(body)) OVER (ORDER BY change_number ROWS UNBOUNDED PRECEDING)
                 AS byte_count
         FROM records
-        WHERE shop_id = :shop_id AND change_number > :since
+        WHERE shop_id = :shop_id AND change_number > 0 AND change_number > :since
         ORDER BY change_number
         LIMIT :record_count
     ) AS page

@@ -53,6 +53,7 @@ def upgrade() -> None:
         "records",
         ["shop_id", "change_number"],
         unique=True,
+        postgresql_where=sa.text("change_number > 0"),
     )
     op.create_index(
         op.f("records_shop_id_target_id_index"),
