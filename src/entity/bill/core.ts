@@ -11,7 +11,7 @@ export { readBill, type BillDetails, type BillKey } from './api/readBill';
 export { readRecentBills } from './api/readRecentBills';
 export { billMessages } from './locales';
 export type { BillBalance, BillEntry, BillStatus } from './model/billStatus';
-export { getBillPath } from './model/getBillPath';
+export { getBillPath, getCopyBillPath } from './model/billPaths';
 export { getBillTitle, type BillTitle } from './model/getBillTitle';
 export { groupTaxByRate, sumTax, type TaxGroup } from './model/groupTaxByRate';
 export { listBillEntries } from './model/listBillEntries';

@@ -73,6 +73,7 @@ export const messages = defineMessages({
     draftRestored: 'This is the bill that you left unfinished.',
     draftWriteFailed:
       'The phone could not store this unfinished bill. Free some space, and keep the app open until the bill is saved.',
+    clear: 'Clear',
     clearBill: 'Clear bill',
     clearTitle: 'Clear this bill?',
     clearMessage: 'Its customer and products are removed. No bill number is used.',
@@ -153,6 +154,7 @@ export const messages = defineMessages({
     draftRestored: 'हे तुमचे अर्धवट राहिलेले बिल आहे.',
     draftWriteFailed:
       'हे अर्धवट बिल फोनमध्ये ठेवता आले नाही. फोनमध्ये जागा करा आणि बिल सेव्ह होईपर्यंत ॲप बंद करू नका.',
+    clear: 'पुसा',
     clearBill: 'बिल पुसा',
     clearTitle: 'हे बिल पुसायचे?',
     clearMessage: 'त्यातील ग्राहक आणि माल काढला जाईल. बिल क्रमांक वापरला जाणार नाही.',
@@ -233,6 +235,7 @@ export const messages = defineMessages({
     draftRestored: 'यह आपका अधूरा छूटा बिल है।',
     draftWriteFailed:
       'यह अधूरा बिल फोन में नहीं रखा जा सका। फोन में जगह बनाएँ और बिल सेव होने तक ऐप बंद न करें।',
+    clear: 'मिटाएँ',
     clearBill: 'बिल मिटाएँ',
     clearTitle: 'यह बिल मिटाएँ?',
     clearMessage: 'इसका ग्राहक और माल हट जाएगा। बिल नंबर इस्तेमाल नहीं होगा।',

@@ -8,7 +8,7 @@ import { Amount, ListRow, Text } from '~/shared/ui';
 
 import { getBillBalance } from '../../api/getBillBalance';
 import type { BillEntry } from '../../model/billStatus';
-import { getBillPath } from '../../model/getBillPath';
+import { getBillPath } from '../../model/billPaths';
 import { BillStatusBadge } from '../BillStatusBadge';
 import { BillSyncBadge } from '../BillSyncBadge';
 import { BuyerAvatar } from '../BuyerAvatar';

@@ -13,5 +13,6 @@ const TONES: Record<BillStatus, Tone> = {
 
 export function BillStatusBadge({ status }: { status: BillStatus }) {
   const t = useTranslation(billMessages);
-  return <Badge label={t(status)} tone={TONES[status]} />;
+  const icon = status === 'cancelled' ? 'close-circle-outline' : undefined;
+  return <Badge label={t(status)} tone={TONES[status]} icon={icon} />;
 }

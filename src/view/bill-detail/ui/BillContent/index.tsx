@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { billMessages, getBillBalance } from '~/entity/bill';
+import { billMessages, getBillBalance, getCopyBillPath } from '~/entity/bill';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import { Button } from '~/shared/ui';
@@ -29,8 +29,6 @@ export function BillContent({ page }: { page: BillPage }) {
   const { bill, cancellation } = details;
   const balance = getBillBalance(store, details);
   const closeSheet = () => setSheetName(null);
-  // `replace` keeps the stack flat over a day of bills.
-  const openNewBill = (query = '') => router.replace(`/bills/new${query}`);
 
   return (
     <>
@@ -40,7 +38,7 @@ export function BillContent({ page }: { page: BillPage }) {
           cancellation={cancellation}
           refundablePaise={refundablePaise}
           onRefund={() => setSheetName('refund')}
-          onCopy={() => openNewBill(`?copyBillId=${bill.id}&copyBillDate=${bill.date}`)}
+          onCopy={() => router.replace(getCopyBillPath(bill))}
         />
       ) : (
         <View className="flex-row gap-3">
@@ -49,7 +47,8 @@ export function BillContent({ page }: { page: BillPage }) {
             icon="add"
             className="flex-1"
             label={translateBill('newBill')}
-            onPress={() => openNewBill()}
+            // `replace` keeps the stack flat over a day of bills.
+            onPress={() => router.replace('/bills/new')}
           />
           {balance.duePaise > 0 && (
             <Button

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { billMessages } from '~/entity/bill';
 import type { BillRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
-import { confirm, IconButton, Screen } from '~/shared/ui';
+import { Button, confirm, Screen } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import type { OpenedEditor } from '../../model/openEditor';
@@ -52,8 +52,10 @@ export function BillEditor({ openedEditor, onSaved }: BillEditorProps) {
         title={translateBill('newBill')}
         actions={
           hasLines && (
-            <IconButton
-              icon="refresh-outline"
+            <Button
+              variant="text"
+              className="mr-2"
+              label={t('clear')}
               accessibilityLabel={t('clearBill')}
               onPress={() => void confirmClear()}
             />

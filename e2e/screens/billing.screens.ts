@@ -1,0 +1,211 @@
+import { billMessages, getBillPath } from '~/entity/bill/core';
+import { commonMessages } from '~/shared/i18n/core';
+import { messages as detailMessages } from '~/view/bill-detail/locales';
+import { messages } from '~/widget/bill-editor/locales';
+
+import {
+  buildBatch,
+  buildBill,
+  buildBillCancellation,
+  buildCustomer,
+  buildInitialPayment,
+  buildProduct,
+  buildStockMovement,
+} from '../../dev/factories';
+import { expect, type ScreenState } from '../support';
+
+type Context = Parameters<ScreenState['reach']>[0];
+
+const FERTILIZER_NAME = 'NPK 19:19:19, 1 kg';
+
+/** Creates a shop with three products and one part-paid bill. */
+async function createCounter({ shops, device }: Context) {
+  await device.setTime('2027-01-11T11:42+05:30');
+  const { owner, category, product, batch, ...stockedShop } = await shops.createStockedShop();
+  const shop = { ...stockedShop.shop, upiId: 'shreekrushi@okbank', isRoundOffEnabled: true };
+  const customer = buildCustomer({ name: 'ज्ञानेश्वर पाटील', village: 'शिरूर' });
+  const common = { categoryId: category.id, gstRate: 5, hsn: '3105' } as const;
+  const fertilizer = buildProduct({
+    ...common,
+    name: FERTILIZER_NAME,
+    unit: 'packet',
+    salePricePaise: 25_000,
+    manufacturer: 'Mahadhan',
+  });
+  const urea = buildProduct({
+    ...common,
+    name: 'युरिया 45 किलो',
+    unit: 'bag',
+    salePricePaise: 26_650,
+    isTaxInclusive: true,
+  });
+  const nearBatch = buildBatch({
+    productId: fertilizer.id,
+    batchNumber: 'N-2291',
+    expiryDate: '2027-02-01',
+  });
+  const ureaBatch = buildBatch({ productId: urea.id, batchNumber: '', mrpPaise: 26_650 });
+  const batches = [
+    nearBatch,
+    ureaBatch,
+    buildBatch({
+      productId: fertilizer.id,
+      batchNumber: 'N-2410',
+      expiryDate: '2028-03-31',
+      mrpPaise: 29_000,
+    }),
+    buildBatch({ productId: fertilizer.id, batchNumber: 'N-1107', expiryDate: '2026-12-31' }),
+  ];
+  const lines = [
+    { product: fertilizer, batch: nearBatch, quantityMilli: 4000 },
+    { product: urea, batch: ureaBatch, quantityMilli: 2000 },
+    { product, batch },
+  ];
+  const bill = buildBill({
+    shop,
+    customer,
+    lines,
+    discountPaise: 3300,
+    previousBalancePaise: 430_000,
+  });
+  await owner.saveRecords([
+    customer,
+    fertilizer,
+    urea,
+    ...batches,
+    ...batches.map((stockedBatch) => buildStockMovement(stockedBatch)),
+    bill,
+    buildInitialPayment(bill, { amountPaise: 100_000, mode: 'upi', upiReference: '401123456789' }),
+  ]);
+  await owner.saveRecords([shop]);
+  return { owner, shop, customer, bill, lines };
+}
+
+async function openFilledBill(context: Context) {
+  const { app, page } = context;
+  const t = app.getTranslator(messages);
+  const { owner, customer } = await createCounter(context);
+  await app.openSignedIn(owner, `/bills/new?customerId=${customer.id}`);
+  await page.getByRole('button', { name: FERTILIZER_NAME }).click();
+  await expect(page.getByRole('button', { name: t('saveBill') })).toBeVisible();
+  return t;
+}
+
+export const screens: ScreenState[] = [
+  {
+    name: 'no-products',
+    async reach({ app, page, shops }) {
+      await app.openSignedIn(await shops.createShop({ gstin: null }), '/bills/new');
+      await page
+        .getByRole('radio', { name: app.getTranslator(billMessages)('GST'), exact: true })
+        .click();
+      await expect(page.getByText(app.getTranslator(messages)('missingGstin'))).toBeVisible();
+    },
+  },
+  {
+    name: 'empty',
+    async reach(context) {
+      await context.app.openSignedIn((await createCounter(context)).owner, '/bills/new');
+      await expect(context.page.getByText(FERTILIZER_NAME)).toBeVisible();
+    },
+  },
+  {
+    name: 'product-picker',
+    async reach(context) {
+      const t = await openFilledBill(context);
+      await context.page.getByRole('button', { name: t('addProduct') }).click();
+      await expect(context.page.getByRole('dialog').getByText(FERTILIZER_NAME)).toBeVisible();
+    },
+  },
+  {
+    name: 'filled',
+    async reach(context) {
+      const { app, page } = context;
+      const t = await openFilledBill(context);
+      await page.getByRole('button', { name: t('addProduct') }).click();
+      await page.getByRole('dialog').getByRole('button', { name: 'युरिया' }).click();
+      await page
+        .getByRole('textbox', { name: t('quantityOf', { name: FERTILIZER_NAME }) })
+        .fill('5');
+      await page.getByRole('radio', { name: t('part'), exact: true }).click();
+      await page.getByRole('dialog').getByRole('textbox').fill('1000');
+      await page.getByRole('button', { name: app.getTranslator(commonMessages)('done') }).click();
+      await expect(
+        page.getByRole('radio', { name: t('paidAmount', { amount: '₹1,000' }) })
+      ).toBeChecked();
+    },
+  },
+  {
+    name: 'split-offer',
+    async reach(context) {
+      const t = await openFilledBill(context);
+      await context.page
+        .getByRole('textbox', { name: t('quantityOf', { name: FERTILIZER_NAME }) })
+        .fill('12');
+      await expect(context.page.getByText(t('splitLine'))).toBeVisible();
+    },
+  },
+  {
+    name: 'batches',
+    async reach(context) {
+      await openFilledBill(context);
+      await context.page.getByRole('button', { name: 'N-2291' }).click();
+      await expect(context.page.getByRole('radio', { name: 'N-1107' })).toBeDisabled();
+    },
+  },
+  {
+    name: 'cash-and-upi',
+    async reach(context) {
+      const { page } = context;
+      const t = await openFilledBill(context);
+      await page.getByRole('radio', { name: t('full'), exact: true }).click();
+      await page.getByRole('button', { name: t('paymentMode') }).click();
+      await page.getByRole('radio', { name: t('split') }).click();
+      await page.getByRole('textbox', { name: t('cashPart') }).fill('100');
+      await expect(page.getByText('shreekrushi@okbank')).toBeVisible();
+    },
+  },
+  {
+    name: 'buyer-details',
+    async reach(context) {
+      const { app, page } = context;
+      const t = app.getTranslator(messages);
+      await app.openSignedIn((await createCounter(context)).owner, '/bills/new');
+      await page.getByRole('button', { name: 'Imidacloprid' }).click();
+      await page.getByRole('button', { name: t('buyerDetails') }).click();
+      await expect(page.getByRole('textbox', { name: t('buyerName') })).toBeVisible();
+    },
+  },
+  {
+    name: 'bill',
+    async reach(context) {
+      const { owner, bill } = await createCounter(context);
+      await context.app.openSignedIn(owner, getBillPath(bill));
+      await expect(context.page.getByTestId('bill-summary')).toBeVisible();
+    },
+  },
+  {
+    name: 'bill-payments',
+    async reach(context) {
+      const { app, page } = context;
+      const { owner, bill } = await createCounter(context);
+      await app.openSignedIn(owner, getBillPath(bill));
+      const cancelButton = page.getByRole('button', {
+        name: app.getTranslator(detailMessages)('cancelBill'),
+      });
+      await cancelButton.evaluate((element) => element.scrollIntoView());
+      await expect(cancelButton).toBeInViewport();
+    },
+  },
+  {
+    name: 'bill-cancelled',
+    async reach(context) {
+      const { app, page } = context;
+      const { owner, shop, lines } = await createCounter(context);
+      const bill = buildBill({ shop, lines: lines.slice(1), sequence: 2 });
+      await owner.saveRecords([bill, buildInitialPayment(bill), buildBillCancellation(bill)]);
+      await app.openSignedIn(owner, getBillPath(bill));
+      await expect(page.getByText(app.getTranslator(detailMessages)('recordRefund'))).toBeVisible();
+    },
+  },
+];
