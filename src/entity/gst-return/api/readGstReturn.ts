@@ -1,4 +1,4 @@
-import { readSaleDocuments, type ReportTable } from '~/entity/report/core';
+import { readSaleDocuments } from '~/entity/report/core';
 import { sumItems, yieldToEventLoop, type DateRange } from '~/shared/lib';
 import { listHistoryDates, type ScanOptions, type ShopStore } from '~/shared/storage/core';
 
@@ -9,11 +9,12 @@ import { createSupplyTables } from '../model/createSupplyTables';
 import { createDocumentTable } from '../model/documentSeries';
 import { findFilingProblems, type FilingProblem } from '../model/findFilingProblems';
 import { listGstLines } from '../model/gstLines';
+import type { GstTable } from '../model/GstTable';
 
 export interface GstReturn {
   /** The nine GSTR-1 tables; none for an unregistered or composition shop without GST bills. */
-  tables: ReportTable[];
-  salesRegister: ReportTable;
+  tables: GstTable[];
+  salesRegister: GstTable;
   problems: FilingProblem[];
   /** Of GST bills, net of returns. */
   totals: { taxablePaise: number; cgstPaise: number; sgstPaise: number; igstPaise: number };

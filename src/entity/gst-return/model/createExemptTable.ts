@@ -1,7 +1,8 @@
-import { createReportTable, type ReportTable } from '~/entity/report/core';
+import { createReportTable } from '~/entity/report/core';
 import { groupItems, sumItems } from '~/shared/lib';
 
 import type { GstLine } from './gstLines';
+import type { GstTable } from './GstTable';
 
 function formatDescription(isInterState: boolean, isRegistered: boolean): string {
   const region = isInterState ? 'Inter-State' : 'Intra-State';
@@ -16,7 +17,7 @@ const DESCRIPTIONS = [
 ];
 
 /** Returns exemp: the lines at 0%, net of returns, always in four rows. */
-export function createExemptTable(lines: readonly GstLine[]): ReportTable {
+export function createExemptTable(lines: readonly GstLine[]): GstTable {
   const linesByDescription = groupItems(
     lines.filter(({ gstRate }) => gstRate === 0),
     (line) => formatDescription(line.saleDocument.bill.isInterState, line.supplyKind === 'b2b')

@@ -1,9 +1,10 @@
-import { createReportTable, mergeLines, type ReportTable } from '~/entity/report/core';
+import { createReportTable, mergeLines } from '~/entity/report/core';
 import type { Unit } from '~/shared/api';
 import { compareStrings } from '~/shared/lib';
 
 import { cessColumn, rateColumn, taxableColumn, type GstColumn } from './columns';
 import type { GstLine } from './gstLines';
+import type { GstTable } from './GstTable';
 
 const MAX_DESCRIPTION_LENGTH = 30;
 
@@ -43,7 +44,7 @@ const columns: GstColumn[] = [
   cessColumn,
 ];
 
-function createHsnTable(name: string, lines: GstLine[]): ReportTable {
+function createHsnTable(name: GstTable['name'], lines: GstLine[]): GstTable {
   const rows = mergeLines(lines, (line) => `${line.hsn}/${line.unit}/${line.gstRate}`).sort(
     (left, right) => compareStrings(left.hsn ?? '', right.hsn ?? '') || left.gstRate - right.gstRate
   );
@@ -51,7 +52,7 @@ function createHsnTable(name: string, lines: GstLine[]): ReportTable {
 }
 
 /** Returns hsn(b2b) and hsn(b2c): a row for each HSN, unit and rate, net of returns. */
-export function createHsnTables(lines: readonly GstLine[]): ReportTable[] {
+export function createHsnTables(lines: readonly GstLine[]): GstTable[] {
   const registeredLines = lines.filter(({ supplyKind }) => supplyKind === 'b2b');
   const unregisteredLines = lines.filter(({ supplyKind }) => supplyKind !== 'b2b');
   return [

@@ -3,12 +3,12 @@ import {
   mergeLines,
   type DocumentLine,
   type ReportColumn,
-  type ReportTable,
   type SaleDocument,
 } from '~/entity/report/core';
 import type { BillRecord } from '~/shared/api';
 
 import { formatPlaceOfSupply } from './gstLines';
+import type { GstTable } from './GstTable';
 
 interface RegisterRow extends SaleDocument {
   /** The merged lines of one rate; null in the single row of a cancelled document. */
@@ -70,6 +70,6 @@ const columns: ReportColumn<RegisterRow>[] = [
 ];
 
 /** Returns every bill and credit note, a row for each rate. Credit notes are negative. */
-export function createSalesRegister(documents: readonly SaleDocument[]): ReportTable {
+export function createSalesRegister(documents: readonly SaleDocument[]): GstTable {
   return createReportTable('sales-register', documents.flatMap(listRows), columns);
 }

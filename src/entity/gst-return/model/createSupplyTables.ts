@@ -1,4 +1,4 @@
-import { createReportTable, mergeLines, type ReportTable } from '~/entity/report/core';
+import { createReportTable, mergeLines } from '~/entity/report/core';
 
 import {
   applicablePercentColumn,
@@ -16,6 +16,7 @@ import {
   taxableColumn,
 } from './columns';
 import { getSupplyStateCode, type GstLine, type SupplyKind } from './gstLines';
+import type { GstTable } from './GstTable';
 
 const invoiceColumns = [
   createNumberColumn('Invoice Number'),
@@ -42,7 +43,7 @@ const noteAmountColumns = [
 const rateColumns = [applicablePercentColumn, rateColumn, taxableColumn, cessColumn];
 
 /** Returns b2b, b2cl, b2cs, cdnr and cdnur, which hold the lines that have a rate above 0%. */
-export function createSupplyTables(allLines: readonly GstLine[]): ReportTable[] {
+export function createSupplyTables(allLines: readonly GstLine[]): GstTable[] {
   const lines = allLines.filter(({ gstRate }) => gstRate > 0);
 
   function listDocumentRows(supplyKind: SupplyKind, type: 'bill' | 'salesReturn'): GstLine[] {

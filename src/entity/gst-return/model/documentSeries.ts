@@ -1,5 +1,7 @@
-import { createReportTable, type ReportTable, type SaleDocument } from '~/entity/report/core';
+import { createReportTable, type SaleDocument } from '~/entity/report/core';
 import { compareStrings, groupItems } from '~/shared/lib';
+
+import type { GstTable } from './GstTable';
 
 /** Groups `documents` by the text before the sequence (`KK-O-`, `KK-O-R`), each by sequence. */
 export function listSeries(documents: readonly SaleDocument[]): SaleDocument[][] {
@@ -15,7 +17,7 @@ export function listSeries(documents: readonly SaleDocument[]): SaleDocument[][]
 }
 
 /** Returns docs. Both bill types share a series, so non-GST bills are counted too. */
-export function createDocumentTable(documents: readonly SaleDocument[]): ReportTable {
+export function createDocumentTable(documents: readonly SaleDocument[]): GstTable {
   return createReportTable('docs', listSeries(documents), [
     {
       header: 'Nature of Document',

@@ -27,3 +27,7 @@ export function getSales(store: ShopStore, period: Period): Sales {
     netPaise: sumItems(days, getNetSalesPaise),
   };
 }
+
+export function hasSales({ billCount, returnsPaise }: Sales): boolean {
+  return billCount > 0 || returnsPaise !== 0;
+}

@@ -16,7 +16,6 @@ export interface CustomerPurchases {
 
 export interface CategoryPurchases {
   category: CategoryRecord;
-  productCount: number;
   amountPaise: number;
 }
 
@@ -50,7 +49,7 @@ export async function readPurchaseSummary(
     .flatMap(([categoryId, products]) => {
       const category = store.catalogue.category.get(categoryId);
       const amountPaise = sumItems(products, (sales) => sales.amountPaise);
-      return category ? [{ category, productCount: products.length, amountPaise }] : [];
+      return category ? [{ category, amountPaise }] : [];
     })
     .sort(compareAmounts);
 

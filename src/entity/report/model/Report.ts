@@ -1,7 +1,8 @@
-import { sumItems } from '~/shared/lib';
+import { sumItems, type DateRange } from '~/shared/lib';
 import type { CellValue, Column, Worksheet } from '~/shared/spreadsheet';
 
-export interface ReportTable extends Worksheet {
+export interface ReportTable<Name extends string = string> extends Worksheet {
+  name: Name;
   /** The sum of each column that has one, or null when no column has. */
   totals: (number | null)[] | null;
 }
@@ -11,7 +12,7 @@ export interface Report {
   title: string;
   /** The period or the filter. */
   subtitle: string;
-  /** ASCII, without an extension, and free of users' text. */
+  /** Without an extension. */
   fileName: string;
   tables: ReportTable[];
 }
@@ -22,11 +23,11 @@ export interface ReportColumn<Item> extends Column {
   hasTotal?: boolean;
 }
 
-export function createReportTable<Item>(
-  name: string,
+export function createReportTable<Name extends string, Item>(
+  name: Name,
   items: readonly Item[],
   columns: readonly ReportColumn<Item>[]
-): ReportTable {
+): ReportTable<Name> {
   const rows = items.map((item) => columns.map(({ getValue }) => getValue(item)));
   const totals = columns.map(({ kind, hasTotal = kind === 'amount' }, index) =>
     hasTotal ? sumItems(rows, (row) => Number(row[index])) : null
@@ -39,10 +40,6 @@ export function createReportTable<Item>(
   };
 }
 
-/** Returns the table's rows followed by its totals, with `totalLabel` in the first cell. */
-export function listRowsWithTotals(
-  { rows, totals }: ReportTable,
-  totalLabel: string
-): Worksheet['rows'] {
-  return totals ? [...rows, [totalLabel, ...totals.slice(1)]] : rows;
+export function createReportFileName(name: string, { startDate, endDate }: DateRange): string {
+  return startDate === endDate ? `${name} ${startDate}` : `${name} ${startDate} ${endDate}`;
 }

@@ -32,3 +32,7 @@ test('replaces the characters that Excel forbids in a sheet name', () => {
 
   expect(read(bytes).SheetNames).toEqual(['नग वजन']);
 });
+
+test('stores a label in a date column as text', () => {
+  expect(writeAndReadCell('date', 'Total')).toMatchObject({ t: 's', v: 'Total' });
+});

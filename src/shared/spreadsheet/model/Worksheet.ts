@@ -21,3 +21,8 @@ export function convertToDecimal(value: number, kind: ColumnKind): number {
   if (kind === 'amount') return value / PAISE_PER_RUPEE;
   return kind === 'quantity' ? value / MILLI_PER_UNIT : value;
 }
+
+/** A date column can also hold a label, such as that of a row of totals. */
+export function isDateCell(value: string, kind: ColumnKind): boolean {
+  return kind === 'date' && /^\d{4}-\d{2}-\d{2}$/.test(value);
+}

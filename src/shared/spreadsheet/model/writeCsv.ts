@@ -3,7 +3,13 @@ import Papa from 'papaparse';
 
 import { convertToLocalDate } from '~/shared/lib';
 
-import { convertToDecimal, type CellValue, type ColumnKind, type Worksheet } from './Worksheet';
+import {
+  convertToDecimal,
+  isDateCell,
+  type CellValue,
+  type ColumnKind,
+  type Worksheet,
+} from './Worksheet';
 
 export const CSV_MIME_TYPE = 'text/csv';
 
@@ -15,7 +21,7 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 function convertCell(value: CellValue, kind: ColumnKind): CellValue {
   if (typeof value === 'number') return convertToDecimal(value, kind);
-  return value && kind === 'date' ? format(convertToLocalDate(value), 'dd-MMM-yy') : value;
+  return value && isDateCell(value, kind) ? format(convertToLocalDate(value), 'dd-MMM-yy') : value;
 }
 
 /** Returns CSV text. Text that a spreadsheet would evaluate gets a leading apostrophe. */

@@ -1,6 +1,12 @@
 import { utils, write, type CellObject, type WorkSheet } from '@e965/xlsx';
 
-import { convertToDecimal, type CellValue, type ColumnKind, type Worksheet } from './Worksheet';
+import {
+  convertToDecimal,
+  isDateCell,
+  type CellValue,
+  type ColumnKind,
+  type Worksheet,
+} from './Worksheet';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -21,7 +27,7 @@ function createCell(value: CellValue, kind: ColumnKind): CellObject | null {
     };
   }
   // The text format keeps a value such as `=1+1` text after the cell is edited.
-  if (kind !== 'date') return { t: 's', v: value, z: '@' };
+  if (!isDateCell(value, kind)) return { t: 's', v: value, z: '@' };
   const serialDate = Date.parse(value) / MILLISECONDS_PER_DAY + UNIX_EPOCH_SERIAL_DATE;
   return { t: 'n', v: serialDate, z: 'dd-mmm-yy' };
 }

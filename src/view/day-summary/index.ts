@@ -1,0 +1,1 @@
+export { DaySummaryView } from './ui/DaySummaryView';

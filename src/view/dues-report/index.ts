@@ -1,0 +1,1 @@
+export { DuesReportView } from './ui/DuesReportView';

@@ -1,0 +1,1 @@
+export { ExpiryListView } from './ui/ExpiryListView';

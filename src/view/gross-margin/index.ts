@@ -1,0 +1,1 @@
+export { GrossMarginView } from './ui/GrossMarginView';

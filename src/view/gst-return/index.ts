@@ -1,0 +1,1 @@
+export { GstReturnView } from './ui/GstReturnView';

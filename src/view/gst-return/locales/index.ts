@@ -1,0 +1,156 @@
+import { defineMessages } from '~/shared/i18n/core';
+
+export const messages = defineMessages({
+  en: {
+    totalTax: 'GST on sales',
+    taxable: 'Taxable and exempt sales',
+    unsynced: {
+      one: '1 entry on this phone is not synced. Sync every phone before you send these files.',
+      other:
+        '{{count}} entries on this phone are not synced. Sync every phone before you send these files.',
+    },
+    offline: 'No internet, so the latest bills from other phones may be missing.',
+    noReturn:
+      'A shop without a GSTIN, or under the composition scheme, does not file GSTR-1. You can still send the sales register.',
+    unreportedBills: {
+      one: '1 non-GST bill of {{amount}} is marked in the sales register for your accountant.',
+      other:
+        '{{count}} non-GST bills of {{amount}} are marked in the sales register for your accountant.',
+    },
+    noProblems: 'No problems found in the bills.',
+    problems: 'Check before filing',
+    missingHsn: 'No HSN: {{product}}',
+    missingHsnHelp:
+      'The portal refuses a row without an HSN. Add it to the product, and these bills will use it.',
+    invalidBuyerGstin: 'Wrong customer GSTIN',
+    invalidBuyerGstinHelp:
+      'The GSTIN is not valid, or is your own. Correct the customer, then cancel the bill and make it again.',
+    differentSellerGstin: 'Made under another GSTIN',
+    differentSellerGstinHelp:
+      'The shop had another GSTIN when these were made. Ask your accountant which return they belong in.',
+    duplicateNumber: 'Same number used twice',
+    duplicateNumberHelp:
+      'The portal refuses a repeated number. Cancel one of the bills and make it again.',
+    numberGap: 'Numbers are missing',
+    numberGapHelp:
+      'The number before each of these is not in this period. It is back-dated, or has not been synced yet.',
+    addHsn: 'Add the HSN',
+    files: 'Files',
+    rowCount: { one: '1 row', other: '{{count}} rows' },
+    b2b: 'Bills to GST buyers',
+    b2cl: 'Large bills to other states',
+    b2cs: 'Other taxable sales',
+    cdnr: 'Returns from GST buyers',
+    cdnur: 'Returns on large bills',
+    exemp: 'Exempt sales',
+    'hsn(b2b)': 'HSN summary, GST buyers',
+    'hsn(b2c)': 'HSN summary, others',
+    docs: 'Bill numbers used',
+    'sales-register': 'Sales register',
+    shareCsv: 'Send CSV files',
+    confirmTitle: 'Send the files as they are?',
+    confirmMessage: {
+      one: '1 problem is not solved, so the portal may refuse the return.',
+      other: '{{count}} problems are not solved, so the portal may refuse the return.',
+    },
+    confirmLabel: 'Send anyway',
+  },
+  mr: {
+    totalTax: 'विक्रीवरील GST',
+    taxable: 'करपात्र व करमुक्त विक्री',
+    unsynced: {
+      one: 'या फोनमधील 1 नोंद सिंक झालेली नाही. फाइल्स पाठवण्याआधी सर्व फोन सिंक करा.',
+      other: 'या फोनमधील {{count}} नोंदी सिंक झालेल्या नाहीत. फाइल्स पाठवण्याआधी सर्व फोन सिंक करा.',
+    },
+    offline: 'इंटरनेट नाही, त्यामुळे इतर फोनवरची नवीन बिले यात नसू शकतात.',
+    noReturn:
+      'GSTIN नसलेले किंवा कंपोझिशन योजनेतील दुकान GSTR-1 भरत नाही. तरीही विक्री रजिस्टर पाठवता येईल.',
+    unreportedBills: {
+      one: '{{amount}} चे 1 GST शिवायचे बिल विक्री रजिस्टरमध्ये अकाउंटंटसाठी खूण करून दिले आहे.',
+      other: '{{amount}} ची {{count}} GST शिवायची बिले विक्री रजिस्टरमध्ये अकाउंटंटसाठी खूण करून दिली आहेत.',
+    },
+    noProblems: 'बिलांमध्ये काही अडचण आढळली नाही.',
+    problems: 'रिटर्न भरण्याआधी तपासा',
+    missingHsn: 'HSN नाही: {{product}}',
+    missingHsnHelp: 'HSN नसलेली ओळ पोर्टल घेत नाही. मालामध्ये HSN भरा, म्हणजे या बिलांना तो लागू होईल.',
+    invalidBuyerGstin: 'ग्राहकाचा GSTIN चुकीचा',
+    invalidBuyerGstinHelp:
+      'हा GSTIN चुकीचा आहे किंवा तुमचाच आहे. ग्राहकाची माहिती दुरुस्त करा, मग बिल रद्द करून पुन्हा करा.',
+    differentSellerGstin: 'दुसऱ्या GSTIN वर केलेली बिले',
+    differentSellerGstinHelp:
+      'ही बिले केली तेव्हा दुकानाचा GSTIN वेगळा होता. ती कोणत्या रिटर्नमध्ये घ्यायची ते अकाउंटंटला विचारा.',
+    duplicateNumber: 'एकच नंबर दोनदा वापरला',
+    duplicateNumberHelp: 'एकच नंबर पोर्टल दोनदा घेत नाही. एक बिल रद्द करून पुन्हा करा.',
+    numberGap: 'मधले नंबर नाहीत',
+    numberGapHelp:
+      'यांच्या आधीचा नंबर या कालावधीत नाही. ते बिल मागच्या तारखेचे आहे किंवा अजून सिंक झालेले नाही.',
+    addHsn: 'HSN भरा',
+    files: 'फाइल्स',
+    rowCount: { one: '1 ओळ', other: '{{count}} ओळी' },
+    b2b: 'GSTIN असलेल्या ग्राहकांची बिले',
+    b2cl: 'इतर राज्यांतील मोठी बिले',
+    b2cs: 'इतर करपात्र विक्री',
+    cdnr: 'GSTIN ग्राहकांचा परत माल',
+    cdnur: 'मोठ्या बिलांचा परत माल',
+    exemp: 'करमुक्त विक्री',
+    'hsn(b2b)': 'HSN सारांश, GSTIN ग्राहक',
+    'hsn(b2c)': 'HSN सारांश, इतर ग्राहक',
+    docs: 'वापरलेले बिल नंबर',
+    'sales-register': 'विक्री रजिस्टर',
+    shareCsv: 'CSV फाइल्स पाठवा',
+    confirmTitle: 'फाइल्स आहेत तशाच पाठवायच्या?',
+    confirmMessage: {
+      one: '1 अडचण सोडवलेली नाही, त्यामुळे पोर्टल रिटर्न नाकारू शकते.',
+      other: '{{count}} अडचणी सोडवलेल्या नाहीत, त्यामुळे पोर्टल रिटर्न नाकारू शकते.',
+    },
+    confirmLabel: 'तरीही पाठवा',
+  },
+  hi: {
+    totalTax: 'बिक्री पर GST',
+    taxable: 'कर योग्य व कर मुक्त बिक्री',
+    unsynced: {
+      one: 'इस फ़ोन की 1 एंट्री सिंक नहीं हुई है। फ़ाइलें भेजने से पहले सभी फ़ोन सिंक करें।',
+      other: 'इस फ़ोन की {{count}} एंट्री सिंक नहीं हुई हैं। फ़ाइलें भेजने से पहले सभी फ़ोन सिंक करें।',
+    },
+    offline: 'इंटरनेट नहीं है, इसलिए दूसरे फ़ोन के नए बिल इसमें छूट सकते हैं।',
+    noReturn:
+      'बिना GSTIN या कंपोज़िशन योजना वाली दुकान GSTR-1 नहीं भरती। बिक्री रजिस्टर फिर भी भेज सकते हैं।',
+    unreportedBills: {
+      one: '{{amount}} का 1 बिना GST बिल बिक्री रजिस्टर में अकाउंटेंट के लिए चिह्नित है।',
+      other: '{{amount}} के {{count}} बिना GST बिल बिक्री रजिस्टर में अकाउंटेंट के लिए चिह्नित हैं।',
+    },
+    noProblems: 'बिलों में कोई गड़बड़ी नहीं मिली।',
+    problems: 'रिटर्न भरने से पहले जाँचें',
+    missingHsn: 'HSN नहीं: {{product}}',
+    missingHsnHelp: 'पोर्टल बिना HSN की पंक्ति नहीं लेता। माल में HSN भरें, ये बिल वही इस्तेमाल करेंगे।',
+    invalidBuyerGstin: 'ग्राहक का GSTIN गलत',
+    invalidBuyerGstinHelp:
+      'यह GSTIN गलत है या आपका ही है। ग्राहक की जानकारी सुधारें, फिर बिल रद्द करके दोबारा बनाएँ।',
+    differentSellerGstin: 'दूसरे GSTIN पर बने बिल',
+    differentSellerGstinHelp: 'ये बिल बने तब दुकान का GSTIN अलग था। ये किस रिटर्न में जाएँगे, अकाउंटेंट से पूछें।',
+    duplicateNumber: 'एक ही नंबर दो बार',
+    duplicateNumberHelp: 'पोर्टल एक नंबर दो बार नहीं लेता। एक बिल रद्द करके दोबारा बनाएँ।',
+    numberGap: 'बीच के नंबर नहीं हैं',
+    numberGapHelp: 'इनसे पहले वाला नंबर इस अवधि में नहीं है। वह बिल पिछली तारीख का है या अभी सिंक नहीं हुआ।',
+    addHsn: 'HSN भरें',
+    files: 'फ़ाइलें',
+    rowCount: { one: '1 पंक्ति', other: '{{count}} पंक्तियाँ' },
+    b2b: 'GSTIN वाले ग्राहकों के बिल',
+    b2cl: 'दूसरे राज्यों के बड़े बिल',
+    b2cs: 'बाकी कर योग्य बिक्री',
+    cdnr: 'GSTIN ग्राहकों की वापसी',
+    cdnur: 'बड़े बिलों की वापसी',
+    exemp: 'कर मुक्त बिक्री',
+    'hsn(b2b)': 'HSN सारांश, GSTIN ग्राहक',
+    'hsn(b2c)': 'HSN सारांश, बाकी ग्राहक',
+    docs: 'इस्तेमाल हुए बिल नंबर',
+    'sales-register': 'बिक्री रजिस्टर',
+    shareCsv: 'CSV फ़ाइलें भेजें',
+    confirmTitle: 'फ़ाइलें ऐसे ही भेजें?',
+    confirmMessage: {
+      one: '1 गड़बड़ी ठीक नहीं हुई, इसलिए पोर्टल रिटर्न लौटा सकता है।',
+      other: '{{count}} गड़बड़ियाँ ठीक नहीं हुईं, इसलिए पोर्टल रिटर्न लौटा सकता है।',
+    },
+    confirmLabel: 'फिर भी भेजें',
+  },
+});

@@ -1,0 +1,1 @@
+export { PurchaseHistoryView } from './ui/PurchaseHistoryView';

@@ -1,0 +1,1 @@
+export { PurchaseSummaryView } from './ui/PurchaseSummaryView';

@@ -1,0 +1,1 @@
+export { ReportsView } from './ui/ReportsView';

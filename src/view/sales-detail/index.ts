@@ -1,0 +1,1 @@
+export { SalesDetailView } from './ui/SalesDetailView';

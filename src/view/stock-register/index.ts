@@ -1,0 +1,1 @@
+export { StockRegisterView } from './ui/StockRegisterView';

@@ -1,0 +1,2 @@
+export { writeCsvFiles } from './api/writeReportFiles';
+export { ShareReportButton } from './ui/ShareReportButton';
