@@ -8,4 +8,5 @@ export * from './getOrCreate';
 export * from './limits';
 export * from './parseIdentifier';
 export * from './parseNumber';
+export * from './sortByName';
 export * from './yieldToEventLoop';

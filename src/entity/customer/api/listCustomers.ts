@@ -1,6 +1,6 @@
 import { balanceTable, getOldestDueDate, type CustomerBalance } from '~/entity/ledger/core';
 import type { CustomerRecord } from '~/shared/api';
-import { compareStrings, getOrCreate } from '~/shared/lib';
+import { compareStrings, getOrCreate, sortByName } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
 import { isCustomerArchived } from './customerStatus';
@@ -11,14 +11,6 @@ export type CustomerOrder = 'amount' | 'name' | 'oldestDue';
 type Customers = readonly CustomerRecord[];
 
 const activeCustomersByList = new WeakMap<Customers, Customers>();
-
-// Avoids `localeCompare`, which Hermes delegates to the platform on every comparison.
-function sortByName(customers: Customers): Customers {
-  return customers
-    .map((customer) => ({ customer, key: customer.name.toLowerCase() }))
-    .sort((left, right) => compareStrings(left.key, right.key))
-    .map(({ customer }) => customer);
-}
 
 /** Returns the active customers by name. The array is the same object until one changes. */
 export function listActiveCustomers(store: ShopStore): Customers {

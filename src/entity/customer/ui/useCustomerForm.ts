@@ -4,18 +4,19 @@ import { getOpeningBalance } from '~/entity/ledger/core';
 import type { CustomerRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { useFormSubmit, useToast, useZodForm } from '~/shared/ui';
+import { useToast, useZodForm } from '~/shared/ui';
 
 import { getCustomer } from '../api/findCustomer';
 import { saveCustomer } from '../api/saveCustomer';
 import { messages } from '../locales';
-import { createCustomerFormInput, customerSchema } from '../model/customerSchema';
+import {
+  createCustomerFormInput,
+  customerSchema,
+  type CustomerFormOutput,
+} from '../model/customerSchema';
 
 /** Edits `customer` when it has an id; otherwise adds a customer, starting from its fields. */
-export function useCustomerForm(
-  customer: Partial<CustomerRecord>,
-  onSaved: (customer: CustomerRecord) => void
-) {
+export function useCustomerForm(customer: Partial<CustomerRecord>) {
   const t = useTranslation(messages);
   const store = useShopStore();
   const { showSuccess } = useToast();
@@ -27,7 +28,7 @@ export function useCustomerForm(
     createCustomerFormInput(customer, initialOpeningPaise, shopStateCode)
   );
 
-  const submit = useFormSubmit(form, async ({ details, openingBalancePaise }) => {
+  async function save({ details, openingBalancePaise }: CustomerFormOutput) {
     const isDefaultState = details.stateCode === shopStateCode && details.gstin === null;
     const isOpeningChanged = openingBalancePaise !== initialOpeningPaise;
     const savedId = await saveCustomer(
@@ -36,8 +37,8 @@ export function useCustomerForm(
       { id, openingBalancePaise: isOpeningChanged ? openingBalancePaise : undefined }
     );
     showSuccess(t('customerSaved'));
-    onSaved(getCustomer(store, savedId));
-  });
+    return getCustomer(store, savedId);
+  }
 
-  return { control: form.control, isDirty: form.formState.isDirty, submit };
+  return { form, save };
 }

@@ -1,7 +1,7 @@
 import type { CustomerRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { parsePhone } from '~/shared/lib';
-import { Button, Sheet } from '~/shared/ui';
+import { Button, Sheet, useFormSubmit } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { CustomerFields } from '../CustomerFields';
@@ -17,18 +17,16 @@ interface NewCustomerSheetProps {
 export function NewCustomerSheet({ query, onSaved, onClose }: NewCustomerSheetProps) {
   const t = useTranslation(messages);
   const phone = parsePhone(query);
-  const { control, isDirty, submit } = useCustomerForm(
-    phone ? { phone } : { name: query.trim() },
-    onSaved
-  );
+  const { form, save } = useCustomerForm(phone ? { phone } : { name: query.trim() });
+  const submit = useFormSubmit(form, async (values) => onSaved(await save(values)));
   return (
     <Sheet
       isOpen
-      isDirty={isDirty}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       title={t('newCustomer')}
       footer={<Button label={t('saveCustomer')} onPress={submit} />}>
-      <CustomerFields control={control} />
+      <CustomerFields control={form.control} />
     </Sheet>
   );
 }

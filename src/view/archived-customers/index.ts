@@ -1,0 +1,1 @@
+export { ArchivedCustomersView } from './ui/ArchivedCustomersView';

@@ -1,0 +1,1 @@
+export { ContactsImportView } from './ui/ContactsImportView';

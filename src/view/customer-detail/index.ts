@@ -1,0 +1,1 @@
+export { CustomerDetailView } from './ui/CustomerDetailView';

@@ -1,0 +1,51 @@
+import { View } from 'react-native';
+
+import {
+  AllocationCard,
+  readPayment,
+  summarizeCredit,
+  type Account,
+  type PaymentKey,
+} from '~/entity/ledger';
+import { useFormatter, useTranslation } from '~/shared/i18n';
+import { useShopQuery } from '~/shared/storage';
+import { Notice, QueryResult, Skeleton, ValueRow } from '~/shared/ui';
+
+import { messages } from '../../locales';
+
+interface PaymentDetailsProps {
+  account: Account;
+  paymentKey: PaymentKey;
+}
+
+export function PaymentDetails({ account, paymentKey }: PaymentDetailsProps) {
+  const t = useTranslation(messages);
+  const { formatDate, formatDateTime } = useFormatter();
+  const query = useShopQuery(['payment', paymentKey], (store) => readPayment(store, paymentKey));
+  return (
+    <QueryResult query={query} skeleton={<Skeleton rowCount={2} />}>
+      {({ payment, paymentVoid }) => (
+        <>
+          {paymentVoid ? (
+            <Notice
+              tone="warning"
+              title={t('voidedOn', { date: formatDate(paymentVoid.date) })}
+              message={paymentVoid.reason}
+            />
+          ) : (
+            <AllocationCard
+              title={t('paidTowards')}
+              summary={summarizeCredit(account, payment.id)}
+            />
+          )}
+          <View>
+            {payment.upiReference ? (
+              <ValueRow label={t('upiReference')} value={payment.upiReference} />
+            ) : null}
+            <ValueRow label={t('recordedAt')} value={formatDateTime(payment.updatedAt)} />
+          </View>
+        </>
+      )}
+    </QueryResult>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditCustomerView } from './ui/EditCustomerView';
+export { NewCustomerView } from './ui/NewCustomerView';

@@ -1,0 +1,43 @@
+import { defineMessages } from '~/shared/i18n/core';
+
+export const messages = defineMessages({
+  en: {
+    title: 'Remind all',
+    progress: 'Reminded today',
+    remindedOn: 'Reminded: {{date}}',
+    notReminded: 'Not reminded yet',
+    noPhone: 'No mobile number',
+    next: 'Next: {{name}}',
+    skip: 'Skip',
+    send: 'Send reminder',
+    finished: 'Nobody is left to remind today.',
+    emptyTitle: 'Nobody owes anything',
+    emptyMessage: 'Customers with dues will be listed here.',
+  },
+  mr: {
+    title: 'सर्वांना आठवण',
+    progress: 'आज आठवण केली',
+    remindedOn: 'आठवण: {{date}}',
+    notReminded: 'अजून आठवण नाही',
+    noPhone: 'मोबाईल नंबर नाही',
+    next: 'पुढे: {{name}}',
+    skip: 'वगळा',
+    send: 'आठवण पाठवा',
+    finished: 'आज आठवण करायचे कोणी राहिले नाही.',
+    emptyTitle: 'कोणाकडेही बाकी नाही',
+    emptyMessage: 'बाकी असलेले ग्राहक इथे दिसतील.',
+  },
+  hi: {
+    title: 'सबको याद दिलाएँ',
+    progress: 'आज याद दिलाया',
+    remindedOn: 'याद दिलाया: {{date}}',
+    notReminded: 'अभी याद नहीं दिलाया',
+    noPhone: 'मोबाइल नंबर नहीं',
+    next: 'अगला: {{name}}',
+    skip: 'छोड़ें',
+    send: 'याद दिलाएँ',
+    finished: 'आज याद दिलाने को कोई नहीं बचा।',
+    emptyTitle: 'किसी पर बकाया नहीं',
+    emptyMessage: 'बकाया वाले ग्राहक यहाँ दिखेंगे।',
+  },
+});
