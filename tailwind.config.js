@@ -12,7 +12,8 @@ function createVariables(palette) {
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: [path.join(__dirname, '{src,dev}/**/*.tsx')],
+  // One pattern for each directory: with `{src,dev}` the watcher would cover node_modules too.
+  content: ['src', 'dev'].map((directory) => path.join(__dirname, directory, '**/*.tsx')),
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
