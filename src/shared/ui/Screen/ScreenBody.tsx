@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { CONTENT_GAP, SCREEN_PADDING } from '../theme/spacing';
 
@@ -15,6 +19,7 @@ export interface ScreenBodyProps {
   footer?: ReactNode;
   /** Set to false when the content is a virtualized list. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function ScreenBody({
@@ -22,6 +27,7 @@ export function ScreenBody({
   toolbar,
   footer,
   isScrollable = true,
+  scrollRef,
   bottomInset,
 }: ScreenBodyProps & { bottomInset: number }) {
   const [footerHeight, setFooterHeight] = useState(0);
@@ -30,6 +36,7 @@ export function ScreenBody({
       {toolbar ? <View className="gap-2 px-5 pb-1">{toolbar}</View> : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}
