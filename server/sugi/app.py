@@ -1,5 +1,6 @@
 """The application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,6 +19,7 @@ from sugi.error_handlers import add_error_handlers
 from sugi.errors import ErrorResponse
 from sugi.health.router import router as health_router
 from sugi.live.listener import ChangeListener
+from sugi.live.publisher import ChangePublisher
 from sugi.live.router import router as live_router
 from sugi.members.router import router as members_router
 from sugi.senders import MailSender, SmsSender
@@ -59,13 +61,16 @@ def create_api() -> FastAPI:
 def create_app(*, settings: Settings, sms_sender: SmsSender, mail_sender: MailSender) -> FastAPI:
     app = create_api()
     engine = create_database_engine(settings)
+    autocommit_engine = create_database_engine(settings, is_autocommit=True)
     app.state.resources = Resources(
         settings=settings,
         sms_sender=sms_sender,
         mail_sender=mail_sender,
         token_codec=TokenCodec(settings.token_secret.get_secret_value()),
         engine=engine,
+        autocommit_engine=autocommit_engine,
         create_session=async_sessionmaker(engine, expire_on_commit=False),
+        change_publisher=ChangePublisher(autocommit_engine),
         change_listener=ChangeListener(settings.database_url),
     )
     return app
@@ -74,6 +79,13 @@ def create_app(*, settings: Settings, sms_sender: SmsSender, mail_sender: MailSe
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
-    async with resources.change_listener.run():
+    async with asyncio.TaskGroup() as task_group:
+        tasks = [
+            task_group.create_task(resources.change_listener.listen_forever()),
+            task_group.create_task(resources.change_publisher.publish_forever()),
+        ]
         yield
+        for task in tasks:
+            task.cancel()
     await resources.engine.dispose()
+    await resources.autocommit_engine.dispose()

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from sugi.auth.tokens import TokenCodec
 from sugi.live.listener import ChangeListener
+from sugi.live.publisher import ChangePublisher
 from sugi.senders import MailSender, SmsSender
 from sugi.settings import Settings
 
@@ -21,8 +22,11 @@ class Resources:
     mail_sender: MailSender
     token_codec: TokenCodec
     engine: AsyncEngine
+    # A separate pool, because switching the isolation level costs as much as a statement.
+    autocommit_engine: AsyncEngine
     create_session: async_sessionmaker[AsyncSession]
     change_listener: ChangeListener
+    change_publisher: ChangePublisher
 
 
 async def get_resources(connection: HTTPConnection) -> Resources:

@@ -10,7 +10,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 5
     statement_timeout_milliseconds: PositiveInt = 10_000
 
 

@@ -1,12 +1,15 @@
 import sys
+from dataclasses import replace
 
+import pytest
 from alembic import command
 from fastapi.testclient import TestClient
 
 from sugi.app import create_app
 from sugi.migrate import create_alembic_config
-from tests.support.api import build_headers, get_error
-from tests.support.database import terminate_connections
+from tests.support.api import get_error
+from tests.support.database import reserve_database_url, terminate_connections
+from tests.support.records import build_customer
 
 
 def test_the_migrations_match_the_models(database_url, capsys):
@@ -18,11 +21,23 @@ def test_the_migrations_match_the_models(database_url, capsys):
     assert "No new upgrade operations" in capsys.readouterr().out
 
 
-def test_a_lost_connection_gives_one_503(owner, database):
+@pytest.mark.parametrize("route", [("POST", "/sync/push", {"records": []}), ("GET", "/members")])
+def test_a_request_succeeds_after_pooled_connections_are_lost(owner, database, route):
+    owner.send_request(*route)
     terminate_connections(database)
 
-    assert get_error(owner.send_push()) == (503, "service_unavailable")
-    assert owner.send_push().status_code == 200
+    assert owner.send_request(*route).status_code == 200
+
+
+def test_an_unavailable_database_gives_503(settings, sms_sender, mail_sender, owner):
+    with reserve_database_url() as missing_url:
+        missing_database = settings.model_copy(update={"database_url": missing_url})
+        app = create_app(settings=missing_database, sms_sender=sms_sender, mail_sender=mail_sender)
+
+        with TestClient(app) as client:
+            response = replace(owner, client=client).send_push()
+
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_a_statement_timeout_gives_503(settings, sms_sender, mail_sender, owner, database):
@@ -31,8 +46,6 @@ def test_a_statement_timeout_gives_503(settings, sms_sender, mail_sender, owner,
 
     with TestClient(app) as client, database.transaction():
         database.execute("SELECT FROM shops WHERE shop_id = %s FOR UPDATE", [owner.shop_id])
-        response = client.post(
-            "/sync/push", json={"records": []}, headers=build_headers(owner.token)
-        )
+        response = replace(owner, client=client).send_push(build_customer(owner))
 
     assert get_error(response) == (503, "service_unavailable")

@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from sugi.auth.tokens import AccessClaims
+from sugi.database import StatementExecutor
 from sugi.devices.models import DeviceRow
 from sugi.errors import ApiError, ErrorCode
 from sugi.members.models import MemberRow
@@ -25,7 +25,6 @@ SELECT_CALLER = (
     .join_from(MemberRow, DeviceRow)
     .where(ShopRow.shop_id == bindparam("shop_id"), DeviceRow.id == bindparam("device_id"))
 )
-SELECT_CALLER_AND_LOCK_SHOP = SELECT_CALLER.with_for_update(of=ShopRow, key_share=True)
 
 
 @dataclass(frozen=True)
@@ -42,17 +41,14 @@ class Caller:
     sync_epoch: str
 
 
-async def load_caller(
-    session: AsyncSession, claims: AccessClaims, *, should_lock_shop: bool = False
-) -> Caller:
+async def load_caller(executor: StatementExecutor, claims: AccessClaims) -> Caller:
     """Load the caller, revoked or not.
 
     Signing a device out, removing its member and signing another member in on it all increment
     its `token_version`, so that one comparison covers the member and the device.
     """
-    statement = SELECT_CALLER_AND_LOCK_SHOP if should_lock_shop else SELECT_CALLER
     parameters = {"shop_id": claims.shop_id, "device_id": claims.device_id}
-    row = (await session.execute(statement, parameters)).one_or_none()
+    row = (await executor.execute(SELECT_CALLER, parameters)).one_or_none()
     # Both happen after a database restore. The phone keeps its data on invalid_token.
     if row is None or claims.token_version > row.token_version:
         raise ApiError(ErrorCode.INVALID_TOKEN, "The token's device is unknown.")
@@ -68,10 +64,8 @@ async def load_caller(
     )
 
 
-async def authenticate_caller(
-    session: AsyncSession, claims: AccessClaims, *, should_lock_shop: bool = False
-) -> Caller:
-    caller = await load_caller(session, claims, should_lock_shop=should_lock_shop)
+async def authenticate_caller(executor: StatementExecutor, claims: AccessClaims) -> Caller:
+    caller = await load_caller(executor, claims)
     if caller.is_revoked:
         raise ApiError(ErrorCode.ACCESS_REVOKED, "The member or the device was removed.")
     return caller

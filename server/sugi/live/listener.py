@@ -2,8 +2,8 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import psycopg
 
@@ -34,17 +34,7 @@ class ChangeListener:
             if not events:
                 del self._events_by_shop_id[shop_id]
 
-    @asynccontextmanager
-    async def run(self) -> AsyncIterator[None]:
-        task = asyncio.create_task(self._listen_with_reconnect())
-        try:
-            yield
-        finally:
-            task.cancel()
-            with suppress(asyncio.CancelledError):
-                await task
-
-    async def _listen_with_reconnect(self) -> None:
+    async def listen_forever(self) -> None:
         while True:
             try:
                 await self._listen_for_changes()

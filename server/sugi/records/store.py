@@ -3,24 +3,23 @@
 from collections.abc import Mapping, Sequence
 
 from pydantic_core import to_json
-from sqlalchemy import text
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import column, text
 
 from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.database import StatementExecutor
 from sugi.records.base import MutableRecord, RecordKey
 from sugi.records.conflicts import resolve_conflicts
 from sugi.records.queries import load_corrections, load_mutation_keys
 from sugi.records.references import get_corrected_key
 from sugi.records.schemas import SyncRecord, record_adapter
 from sugi.records.sums import compute_sum_deltas
-from sugi.shops.changes import CHANGE_CHANNEL
 
 # One round trip for any number of records. Each row set is one JSON parameter. Bodies are passed
 # one per line instead, which saves escaping and parsing them; compact JSON has no raw newline.
 WRITE_CHANGES = text("""
     WITH shop AS (
         UPDATE shops SET change_counter = change_counter + :record_count
-        WHERE shop_id = :shop_id
+        WHERE shop_id = :shop_id AND change_counter = coalesce(:expected_counter, change_counter)
         RETURNING shop_id, change_counter
     ), written_records AS (
         INSERT INTO records (shop_id, id, type, change_number, device_letter, target_id, body)
@@ -46,31 +45,34 @@ WRITE_CHANGES = text("""
         ON CONFLICT (shop_id, subject_id, kind) DO UPDATE
         SET value = sums.value + excluded.value, change_number = excluded.change_number
     )
-    SELECT pg_notify(:channel, shop_id::text) FROM shop
-""")
+    SELECT change_counter FROM shop
+""").columns(column("change_counter"))
 
 
 async def store_records(
-    session: AsyncSession,
+    executor: StatementExecutor,
     *,
     shop_id: str,
     records: Sequence[SyncRecord],
     stored_bodies: Mapping[RecordKey, str],
-) -> None:
-    """Write `records`, whose references must resolve, and update the sums. Does not commit.
+    expected_counter: int | None = None,
+) -> bool:
+    """Write `records`, whose references must resolve, and update the sums, in one statement.
 
-    `stored_bodies` is the result of `load_bodies`, called while holding the shop's lock.
+    `stored_bodies` is the result of `load_bodies`. Either hold the shop's lock while loading it, or
+    pass the change counter that was read before it as `expected_counter`. Returns False, having
+    written nothing, if the counter has changed since.
     """
     winners = resolve_conflicts(
         records,
         stored_bodies=stored_bodies,
-        stored_mutation_keys=await load_mutation_keys(session, shop_id, records),
+        stored_mutation_keys=await load_mutation_keys(executor, shop_id, records),
         server_time=to_epoch_milliseconds(get_current_time()),
     )
     if not winners:
-        return
+        return True
 
-    related = await load_related_records(session, shop_id, winners, stored_bodies)
+    related = await load_related_records(executor, shop_id, winners, stored_bodies)
     record_rows = [build_record_row(record) for record in winners.values()]
     mutation_rows = [
         {"mutation_id": record.mutation_id, "record_id": record.id, "record_type": record.type}
@@ -83,18 +85,18 @@ async def store_records(
     ]
     parameters = {
         "shop_id": shop_id,
-        "channel": CHANGE_CHANNEL,
+        "expected_counter": expected_counter,
         "record_count": len(record_rows),
         "records": to_json(record_rows).decode(),
         "bodies": "\n".join(record.model_dump_json() for record in winners.values()),
         "mutations": to_json(mutation_rows).decode(),
         "sum_deltas": to_json(sum_rows).decode(),
     }
-    await session.execute(WRITE_CHANGES, parameters)
+    return (await executor.execute(WRITE_CHANGES, parameters)).first() is not None
 
 
 async def load_related_records(
-    session: AsyncSession,
+    executor: StatementExecutor,
     shop_id: str,
     winners: Mapping[RecordKey, SyncRecord],
     stored_bodies: Mapping[RecordKey, str],
@@ -107,7 +109,7 @@ async def load_related_records(
         if key in stored_bodies
     }
     corrected_ids = {record_id for _, record_id in corrected_keys}
-    for correction in await load_corrections(session, shop_id, corrected_ids):
+    for correction in await load_corrections(executor, shop_id, corrected_ids):
         related[correction.key] = correction
     return related
 

@@ -3,15 +3,16 @@
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sugi.database import StatementExecutor
 from sugi.shops.models import ShopRow
 
 # The payload of a notification is the shop id.
 CHANGE_CHANNEL = "shop_changes"
 
 
-async def lock_shop(session: AsyncSession, shop_id: str) -> None:
+async def lock_shop(executor: StatementExecutor, shop_id: str) -> None:
     """Wait for the shop's other writers, and exclude them until the transaction ends."""
-    await session.execute(
+    await executor.execute(
         select(ShopRow.shop_id).where(ShopRow.shop_id == shop_id).with_for_update(key_share=True)
     )
 

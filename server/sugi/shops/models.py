@@ -9,8 +9,8 @@ from sugi.database import Model, UuidColumn, generate_id
 class ShopRow(Model):
     """Sync state of a shop. Its name and other details are in its ShopRecord.
 
-    Every writer of a shop's data locks this row first and holds the lock until commit, so change
-    numbers become visible in ascending order.
+    Every write of a shop's records increments `change_counter` first, which locks this row until
+    commit, so change numbers become visible in ascending order.
     """
 
     __tablename__ = "shops"

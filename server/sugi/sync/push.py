@@ -3,15 +3,19 @@
 from collections.abc import Sequence
 
 from pydantic import BaseModel, ValidationError
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.exc import DBAPIError
 
-from sugi.auth.caller import Caller
+from sugi.auth.caller import Caller, authenticate_caller
+from sugi.auth.tokens import AccessClaims
+from sugi.database import StatementExecutor
+from sugi.dependencies import Resources
 from sugi.members.schemas import Role
 from sugi.records.queries import load_bodies, load_mutation_keys
 from sugi.records.schemas import SyncRecord, record_adapter
 from sugi.records.store import store_records
 from sugi.records.totals import has_consistent_totals
 from sugi.schemas import Id
+from sugi.shops.changes import lock_shop
 from sugi.sync.checks import check_references, check_staff_permissions
 from sugi.sync.errors import PushRejectedError
 from sugi.sync.schemas import RecordRejection, RejectionCode
@@ -22,14 +26,36 @@ class IdentifiedObject(BaseModel):
 
 
 async def apply_push(
-    session: AsyncSession, *, caller: Caller, raw_records: Sequence[object]
-) -> None:
-    """Store `raw_records` or raise PushRejectedError. The transaction must hold the shop's lock."""
+    resources: Resources, claims: AccessClaims, raw_records: Sequence[object]
+) -> str:
+    """Store `raw_records` and return the shop's sync epoch, or raise PushRejectedError."""
+    # A shop's phones rarely push at the same moment, so the first attempt opens no transaction.
+    try:
+        async with resources.autocommit_engine.connect() as connection:
+            caller = await authenticate_caller(connection, claims)
+            if await attempt_push(connection, caller, raw_records):
+                return caller.sync_epoch
+    except DBAPIError as error:
+        # A push is idempotent, so it can be repeated after a lost connection.
+        if not error.connection_invalidated:
+            raise
+
+    async with resources.engine.begin() as connection:
+        await lock_shop(connection, claims.shop_id)
+        caller = await authenticate_caller(connection, claims)
+        await attempt_push(connection, caller, raw_records)
+        return caller.sync_epoch
+
+
+async def attempt_push(
+    executor: StatementExecutor, caller: Caller, raw_records: Sequence[object]
+) -> bool:
+    """Return False, having stored nothing, if the shop has changed since `caller` was loaded."""
     records, rejection_codes = parse_records(raw_records)
-    stored_bodies = await load_bodies(session, caller.shop_id, records.values())
+    stored_bodies = await load_bodies(executor, caller.shop_id, records.values())
 
     if caller.role is Role.STAFF:
-        mutation_keys = await load_mutation_keys(session, caller.shop_id, records.values())
+        mutation_keys = await load_mutation_keys(executor, caller.shop_id, records.values())
         rejection_codes.update(
             check_staff_permissions(
                 records,
@@ -50,8 +76,12 @@ async def apply_push(
                 for index, code in sorted(rejection_codes.items())
             ]
         )
-    await store_records(
-        session, shop_id=caller.shop_id, records=list(records.values()), stored_bodies=stored_bodies
+    return await store_records(
+        executor,
+        shop_id=caller.shop_id,
+        records=list(records.values()),
+        stored_bodies=stored_bodies,
+        expected_counter=caller.change_counter,
     )
 
 

@@ -21,13 +21,12 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 @router.post("/push", responses={422: {"model": PushRejectedResponse | ErrorResponse}})
 async def push_records(
-    body: PushRequest, claims: AccessClaimsDependency, session: SessionDependency
+    body: PushRequest, claims: AccessClaimsDependency, resources: ResourcesDependency
 ) -> PushResponse:
-    caller = await authenticate_caller(session, claims, should_lock_shop=True)
-    await apply_push(session, caller=caller, raw_records=body.records)
-    await session.commit()
+    sync_epoch = await apply_push(resources, claims, body.records)
+    resources.change_publisher.queue_changes(claims.shop_id)
     return PushResponse(
-        sync_epoch=caller.sync_epoch, server_time=to_epoch_milliseconds(get_current_time())
+        sync_epoch=sync_epoch, server_time=to_epoch_milliseconds(get_current_time())
     )
 
 

@@ -8,7 +8,7 @@ from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
 from tests.support.database import terminate_connections
-from tests.support.process import TIMEOUT_SECONDS, wait_until
+from tests.support.process import TIMEOUT_SECONDS
 from tests.support.records import build_customer
 
 POLICY_VIOLATION = 1008
@@ -84,9 +84,8 @@ def test_an_invalid_first_message_closes_the_socket(open_socket, first_message):
 
 
 def test_updates_resume_after_the_database_connections_are_lost(owner, staff_socket, database):
-    customer = build_customer(owner)
     terminate_connections(database)
 
-    wait_until(lambda: owner.send_push(customer).is_success)
+    owner.push_records(build_customer(owner))
 
     assert receive_cursor(staff_socket) == owner.pull_page()["latestCursor"]

@@ -5,6 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 import psycopg
 import pytest
 
+from tests.support.api import get_error
 from tests.support.concurrency import map_in_parallel, wait_for_blocked_connections
 from tests.support.records import build_cancellation, build_customer, build_payment
 
@@ -56,6 +57,19 @@ def test_a_page_is_read_from_one_snapshot(owner, catalogue, database, blocker, e
     blocker.commit()
 
     assert pull.result()["stockSums"][0]["quantityMilli"] == 10_000
+
+
+def test_a_push_is_checked_again_if_its_member_is_removed_meanwhile(
+    owner, staff, database, blocker, executor
+):
+    blocker.execute("LOCK TABLE mutations")
+    push = executor.submit(staff.send_push, build_customer(staff))
+    wait_for_blocked_connections(database, 1)
+
+    owner.send_request("DELETE", f"/members/{staff.member_id}")
+    blocker.rollback()
+
+    assert get_error(push.result()) == (401, "access_revoked")
 
 
 def test_pulls_during_parallel_pushes_receive_every_record_once(owner, catalogue, executor):
