@@ -1,3 +1,3 @@
 export { BillActions } from './ui/BillActions';
 export { CreditNoteActions } from './ui/CreditNoteActions';
-export { messages as billActionMessages } from './locales';
+export { DocumentActions } from './ui/DocumentActions';

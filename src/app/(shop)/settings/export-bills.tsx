@@ -1,10 +1,13 @@
 import { ErrorBoundary } from '~/shared/ui';
 import { ExportBillsView } from '~/view/export-bills';
+import { OwnerOnly } from '~/widget/owner-only';
 
 export default function ExportBillsRoute() {
   return (
     <ErrorBoundary>
-      <ExportBillsView />
+      <OwnerOnly>
+        <ExportBillsView />
+      </OwnerOnly>
     </ErrorBoundary>
   );
 }

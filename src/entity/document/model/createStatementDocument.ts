@@ -97,7 +97,7 @@ export function createStatementDocument(
   const body = html`
     <div class="parties">${renderBuyer(buyer, text)}</div>
     ${renderFigures(statement, text)} ${renderEntries(statement, text)}
-    ${isCurrent && html`<div class="closing">${renderPaymentCode(seller, { amountPaise: closingPaise, note: buyer.name }, text)}</div>`}
+    ${isCurrent && html`<div class="closing">${renderPaymentCode(seller, { amountPaise: closingPaise }, text)}</div>`}
   `;
   const name = `${text.t('statement')} ${buyer.name}`;
   return { name, language, paper, header, body, styles: getDocumentStyles(paper) };

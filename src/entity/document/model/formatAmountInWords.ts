@@ -20,5 +20,8 @@ const CONVERTERS = {
 };
 
 export function formatAmountInWords(paise: number, language: Language): string {
-  return CONVERTERS[language].convert(paise / PAISE_PER_RUPEE, { currency: true });
+  return CONVERTERS[language].convert(paise / PAISE_PER_RUPEE, {
+    currency: true,
+    doNotAddOnly: true,
+  });
 }

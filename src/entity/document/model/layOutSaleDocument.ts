@@ -34,11 +34,12 @@ function renderSupply({ buyer, seller }: SaleDocument, { t, formatState }: Docum
 }
 
 function renderSummary(sale: SaleDocument, text: DocumentText): Html {
+  const words = formatAmountInWords(sale.totalPaise, text.language);
   return html`<div class="summary">
     <div class="notes">
       <div>
         <p class="caption">${text.t('amountInWords')}</p>
-        <p><b>${formatAmountInWords(sale.totalPaise, text.language)}</b></p>
+        <p><b>${text.t('wordsOnly', { words })}</b></p>
       </div>
       ${sale.billType === 'GST' && renderTaxTable(sale, text)} ${sale.paymentCode}
     </div>
@@ -88,8 +89,11 @@ export function layOutSaleDocument(
     </div>
     ${isRollPaper(paper) ? renderLineList(sale, text) : html`<div class="line-table">${renderLineTable(sale, text)}</div>`}
     <div class="closing">
-      ${renderSummary(sale, text)} ${seller.billTerms && renderTerms(seller.billTerms, text)}
-      ${renderSignatures(signatureDataUri, text)}
+      ${renderSummary(sale, text)}
+      <div class="document-end">
+        ${seller.billTerms && renderTerms(seller.billTerms, text)}
+        ${renderSignatures(signatureDataUri, text)}
+      </div>
     </div>
   `;
   return { name: number, language, paper, header, body, styles: getDocumentStyles(paper) };

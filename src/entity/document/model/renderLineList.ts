@@ -8,7 +8,7 @@ import { renderInlineList } from './renderParties';
 import type { PrintedBill } from './SaleDocument';
 
 function renderLine(line: BillLine, isGst: boolean, text: DocumentText): Html {
-  const { translateBill, formatDate, formatQuantityWithUnit } = text;
+  const { t, translateBill, formatDate, formatQuantityWithUnit } = text;
   const { batchNumber, expiryDate, discountPaise, gstRate } = line;
   const details = renderInlineList([
     line.manufacturer,
@@ -16,7 +16,7 @@ function renderLine(line: BillLine, isGst: boolean, text: DocumentText): Html {
     batchNumber && translateBill('batchNumber', { batchNumber }),
     expiryDate && translateBill('expiryDate', { date: formatDate(expiryDate) }),
     isGst && `GST ${gstRate}%`,
-    discountPaise > 0 && `${translateBill('discount')} ${formatMoney(discountPaise)}`,
+    discountPaise > 0 && t('lineDiscount', { amount: formatMoney(discountPaise) }),
   ]);
   const price = `${formatQuantityWithUnit(line.quantityMilli, line.unit)} × ${formatMoney(line.ratePaise)}`;
   const isTaxAdded = gstRate > 0 && !line.isTaxInclusive;

@@ -10,61 +10,71 @@ import {
 import { formatMoney } from '~/shared/lib';
 
 import type { DocumentText } from './createDocumentText';
+import { renderInlineList } from './renderParties';
 import type { PrintedBill } from './SaleDocument';
 
-function renderCaptionedValue(value: HtmlValue, caption: HtmlValue): Html {
+function renderCaptioned(value: HtmlValue, caption: HtmlValue): Html {
   return html`${value}${caption && html`<p class="caption">${caption}</p>`}`;
+}
+
+function renderProduct({ name, manufacturer, hsn }: BillLine): Html {
+  return renderCaptioned(
+    html`<b>${name}</b>`,
+    renderInlineList([manufacturer, hsn && `HSN ${hsn}`])
+  );
+}
+
+function renderBatch({ batchNumber, expiryDate }: BillLine, { formatDate }: DocumentText): Html {
+  const expiry = expiryDate && html`<span class="unbroken">${formatDate(expiryDate)}</span>`;
+  return renderCaptioned(html`<p class="batch">${batchNumber}</p>`, expiry);
 }
 
 function createNumericColumn(
   label: string,
-  renderCell: (line: BillLine) => HtmlValue
+  getValue: (line: BillLine) => HtmlValue,
+  getCaption?: (line: BillLine) => HtmlValue
 ): TableColumn<BillLine> {
-  return { label, renderCell, isNumeric: true };
+  return {
+    label,
+    isNumeric: true,
+    renderCell: (line) => renderCaptioned(getValue(line), getCaption?.(line)),
+  };
 }
 
-/** The lines of a bill on A4 or A5. A column that no line needs is omitted. */
+/** The lines of a bill on A4 or A5. */
 export function renderLineTable({ billType, lines }: PrintedBill, text: DocumentText): Html {
-  const { t, translateBill, translateCommon, formatDate, formatQuantityWithUnit } = text;
+  const { t, translateCommon, formatQuantityWithUnit } = text;
   const isGst = billType === 'GST';
+  const formatDiscount = ({ discountPaise }: BillLine) =>
+    discountPaise > 0 && t('lineDiscount', { amount: formatMoney(discountPaise) });
   return renderTable<BillLine>(
     [
       { label: '#', isNumeric: true, renderCell: (_line, index) => index + 1 },
-      {
-        label: t('product'),
-        renderCell: (line) => renderCaptionedValue(html`<b>${line.name}</b>`, line.manufacturer),
-      },
-      lines.some((line) => line.hsn) && {
-        label: 'HSN',
-        renderCell: (line) => html`<span class="unbroken">${line.hsn}</span>`,
-      },
+      { label: t('product'), renderCell: renderProduct },
       lines.some((line) => line.batchNumber || line.expiryDate) && {
         label: t('batch'),
-        renderCell: ({ batchNumber, expiryDate }) =>
-          renderCaptionedValue(
-            batchNumber,
-            expiryDate && html`<span class="unbroken">${formatDate(expiryDate)}</span>`
-          ),
+        renderCell: (line) => renderBatch(line, text),
       },
       createNumericColumn(t('quantity'), (line) =>
         formatQuantityWithUnit(line.quantityMilli, line.unit)
       ),
-      createNumericColumn(t('rate'), (line) =>
-        renderCaptionedValue(
-          formatMoney(line.ratePaise),
-          line.isTaxInclusive && line.gstRate > 0 && t('withGst')
-        )
+      createNumericColumn(
+        t('rate'),
+        (line) => formatMoney(line.ratePaise),
+        (line) => line.isTaxInclusive && line.gstRate > 0 && t('withGst')
       ),
-      lines.some((line) => line.discountPaise > 0) &&
-        createNumericColumn(translateBill('discount'), (line) => formatMoney(line.discountPaise)),
-      isGst && createNumericColumn(t('taxable'), (line) => formatMoney(line.taxablePaise)),
       isGst &&
-        createNumericColumn('GST', (line) =>
-          renderCaptionedValue(formatMoney(sumTax(line)), `${line.gstRate}%`)
+        createNumericColumn(t('taxable'), (line) => formatMoney(line.taxablePaise), formatDiscount),
+      isGst &&
+        createNumericColumn(
+          'GST',
+          (line) => formatMoney(sumTax(line)),
+          (line) => `${line.gstRate}%`
         ),
       createNumericColumn(
         translateCommon('amount'),
-        (line) => html`<b>${formatMoney(line.amountPaise)}</b>`
+        (line) => html`<b>${formatMoney(line.amountPaise)}</b>`,
+        (line) => !isGst && formatDiscount(line)
       ),
     ],
     lines

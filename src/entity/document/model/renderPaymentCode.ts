@@ -5,15 +5,19 @@ import { formatMoney } from '~/shared/lib';
 
 import type { DocumentText } from './createDocumentText';
 
+/** A Devanagari letter takes 9 characters in the link, so a longer name is too dense to scan. */
+const MAX_PAYEE_NAME_LENGTH = 40;
+
 /** Returns null unless money is due and the shop has a UPI ID. */
 export function renderPaymentCode(
   { upiId, name }: Pick<BillSeller, 'upiId' | 'name'>,
-  { amountPaise, note }: { amountPaise: number; note: string },
+  { amountPaise, note }: { amountPaise: number; note?: string },
   { t }: DocumentText
 ): Html | null {
   if (!upiId || amountPaise <= 0) return null;
+  const payeeName = Array.from(name).slice(0, MAX_PAYEE_NAME_LENGTH).join('');
   return html`<div class="payment-code">
-    ${renderQrCode(createUpiLink({ upiId, payeeName: name, amountPaise, note }))}
+    ${renderQrCode(createUpiLink({ upiId, payeeName, amountPaise, note }))}
     <div>
       <p><b>${t('scanToPay', { amount: formatMoney(amountPaise) })}</b></p>
       <p class="caption">UPI: ${upiId}</p>

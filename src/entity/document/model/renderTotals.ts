@@ -22,8 +22,7 @@ export function renderTaxTable(bill: PrintedBill, { t }: DocumentText): Html {
     label: name,
     isNumeric: true,
     renderCell: (group: TaxGroup) =>
-      html`<span class="caption tax-rate">${group.gstRate * rateShare}%</span>
-        ${formatMoney(group[field])}`,
+      html`<span class="caption">${group.gstRate * rateShare}%</span> ${formatMoney(group[field])}`,
   }));
   return renderTable<TaxGroup>(
     [

@@ -29,7 +29,7 @@ const SHEET_STYLES = `
     --border: ${light.border}; --danger: ${light.danger};
   }
   @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Mukta; color: ${light.secondary}; } }
-  .letterhead { display: flex; gap: 1rem; padding-bottom: 0.7rem; margin-bottom: 0.8rem; border-bottom: 2px solid var(--brand); }
+  .letterhead { display: flex; gap: 1rem; padding: 0.3rem 0 0.6rem; margin-bottom: 0.8rem; border-bottom: 2px solid var(--brand); }
   .letterhead img { width: 4.5rem; height: 4.5rem; object-fit: contain; }
   .letterhead .issuer { flex: 1; min-width: 0; }
   .letterhead .subject { max-width: 42%; padding-top: 0.4rem; text-align: right; }
@@ -48,7 +48,7 @@ const ROLL_STYLES = `
   .letterhead h1 { font-size: 1.5rem; }
   .letterhead .subject { margin: 0.4rem 0; padding: 0.4rem 0; border: dashed black; border-width: 1px 0; }
   .grid { font-size: 0.88rem; }
-  .grid th, .grid td { padding: 0.1rem; }
+  .grid th, .grid td { padding: 0.1rem; white-space: normal; }
 `;
 
 export function createPageStyles(paper: Paper): string {

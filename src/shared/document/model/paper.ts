@@ -18,7 +18,7 @@ interface PaperFormat {
 export const PAPER_FORMATS: Record<Paper, PaperFormat> = {
   a4: { widthMm: 210, heightMm: 297, marginMm: 13, fontSizePoints: 10.5 },
   a5: { widthMm: 148, heightMm: 210, marginMm: 9, fontSizePoints: 8.5 },
-  roll80: { widthMm: 80, heightMm: 297, marginMm: 4, fontSizePoints: 9.5 },
+  roll80: { widthMm: 80, heightMm: 297, marginMm: 4, fontSizePoints: 9 },
   roll58: { widthMm: 58, heightMm: 297, marginMm: 5, fontSizePoints: 8.5 },
 };
 

@@ -39,6 +39,7 @@ async function renderBills(
     onProgress?.(completedCount, totalCount);
   }
 
+  onProgress?.(0, totalCount);
   await scanHistory(store, dates, async (day) => {
     for (const { bill } of listBillEntries(day).reverse()) {
       if (!selection.billType || bill.billType === selection.billType) await renderBill(bill);
