@@ -29,6 +29,8 @@ export async function ensureDemoShop(api: DevApi): Promise<void> {
   if (signIn.isNewShop) {
     await owner.addStaff(`+91${DEMO_LOGINS.staff}`, 'सचिन');
     await pushDemoRecords(owner);
+    // Development runs no worker, so no nightly backup would appear in Settings.
+    await owner.http.post('/dev/backup');
   }
 
   mkdirSync(path.dirname(TOKEN_PATH), { recursive: true });

@@ -45,6 +45,7 @@ export class HttpBackend implements ShopBackend {
   }
 
   async createBackup(): Promise<() => Promise<void>> {
-    return async () => undefined;
+    await this.owner.http.post('/dev/backup');
+    return () => this.owner.http.post('/dev/restore');
   }
 }

@@ -11,16 +11,20 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from sugi.auth.router import router as auth_router
 from sugi.auth.tokens import TokenCodec
+from sugi.backups.router import router as backups_router
 from sugi.body_limit import BodyLimitMiddleware
 from sugi.database import create_database_engine
 from sugi.dependencies import Resources
 from sugi.devices.router import router as devices_router
 from sugi.error_handlers import add_error_handlers
 from sugi.errors import ErrorResponse
+from sugi.files.router import router as files_router
 from sugi.health.router import router as health_router
 from sugi.live.listener import ChangeListener
 from sugi.live.publisher import ChangePublisher
 from sugi.live.router import router as live_router
+from sugi.logs import RequestLogMiddleware
+from sugi.mail.router import router as mail_router
 from sugi.members.router import router as members_router
 from sugi.senders import MailSender, SmsSender
 from sugi.settings import Settings
@@ -34,6 +38,9 @@ ROUTERS = (
     shops_router,
     members_router,
     devices_router,
+    files_router,
+    backups_router,
+    mail_router,
     health_router,
 )
 GZIP_LEVEL = 1
@@ -55,6 +62,7 @@ def create_api() -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

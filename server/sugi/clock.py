@@ -1,4 +1,6 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta, timezone
+
+SHOP_TIME_ZONE = timezone(timedelta(hours=5, minutes=30))
 
 
 def get_current_time() -> datetime:

@@ -2,9 +2,21 @@
 
 import uuid
 from datetime import datetime
-from typing import Annotated, TypeAlias
+from typing import Annotated, Any, TypeAlias
 
-from sqlalchemy import URL, BigInteger, DateTime, MetaData, Text, Uuid, exc, func, make_url, select
+from sqlalchemy import (
+    URL,
+    BigInteger,
+    DateTime,
+    MetaData,
+    Row,
+    Text,
+    Uuid,
+    exc,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
@@ -22,6 +34,7 @@ PLANNER_OPTIONS = (
 # A lost connection, a statement timeout or an exhausted pool: a retry can succeed.
 TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
+AnyRow: TypeAlias = Row[*tuple[Any, ...]]
 StatementExecutor: TypeAlias = AsyncSession | AsyncConnection
 
 UuidColumn = Annotated[str, mapped_column(Uuid(as_uuid=False))]

@@ -37,6 +37,13 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 ResourcesDependency = Annotated[Resources, Depends(get_resources)]
 
 
+async def get_client_address(connection: HTTPConnection) -> str:
+    return connection.client.host if connection.client else "unknown"
+
+
+ClientAddressDependency = Annotated[str, Depends(get_client_address)]
+
+
 async def open_session(resources: ResourcesDependency) -> AsyncIterator[AsyncSession]:
     """Yield the request's session. Whatever the route does not commit is rolled back."""
     async with resources.create_session() as session:

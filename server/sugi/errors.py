@@ -14,6 +14,9 @@ class ErrorCode(StrEnum):
     CODE_EXPIRED = "code_expired"
     CODE_ATTEMPTS_EXHAUSTED = "code_attempts_exhausted"
     SMS_SEND_FAILED = "sms_send_failed"
+    MAIL_SEND_FAILED = "mail_send_failed"
+    INVALID_IMAGE = "invalid_image"
+    FILE_LIMIT_REACHED = "file_limit_reached"
     INVALID_TOKEN = "invalid_token"
     ACCESS_REVOKED = "access_revoked"
     FORBIDDEN = "forbidden"
@@ -31,6 +34,9 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.CODE_EXPIRED: 400,
     ErrorCode.CODE_ATTEMPTS_EXHAUSTED: 400,
     ErrorCode.SMS_SEND_FAILED: 503,
+    ErrorCode.MAIL_SEND_FAILED: 503,
+    ErrorCode.INVALID_IMAGE: 422,
+    ErrorCode.FILE_LIMIT_REACHED: 409,
     ErrorCode.INVALID_TOKEN: 401,
     ErrorCode.ACCESS_REVOKED: 401,
     ErrorCode.FORBIDDEN: 403,

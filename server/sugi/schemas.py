@@ -41,6 +41,7 @@ BatchNumber = Annotated[str, Field(max_length=40, pattern=NO_NUL_PATTERN)]
 
 Phone = Annotated[str, Field(pattern=r"^\+91[0-9]{10}$")]
 MobilePhone = Annotated[str, Field(pattern=r"^\+91[6-9][0-9]{9}$")]
+OtpCode = Annotated[str, Field(pattern=r"^[0-9]{6}$")]
 Gstin = Annotated[str, Field(pattern=r"^[0-9]{2}[0-9A-Z]{13}$")]
 StateCode = Annotated[str, Field(pattern=r"^[0-9]{2}$")]
 Hsn = Annotated[str, Field(pattern=r"^([0-9]{2}){2,4}$")]

@@ -28,9 +28,10 @@ def database(database_url: str) -> Iterator[psycopg.Connection]:
 
 
 @pytest.fixture(scope="session")
-def settings(database_url: str) -> Settings:
+def settings(database_url: str, tmp_path_factory: pytest.TempPathFactory) -> Settings:
     return Settings(
         database_url=database_url,
+        storage_directory=tmp_path_factory.mktemp("storage"),
         token_secret="test-only-token-secret-0123456789abcdef",
         otp_hourly_limit_per_address=100_000,
     )

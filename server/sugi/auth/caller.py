@@ -3,10 +3,10 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Text, bindparam, cast, select
 
 from sugi.auth.tokens import AccessClaims
-from sugi.database import StatementExecutor
+from sugi.database import AnyRow, StatementExecutor
 from sugi.devices.models import DeviceRow
 from sugi.errors import ApiError, ErrorCode
 from sugi.members.models import MemberRow
@@ -16,7 +16,7 @@ from sugi.shops.models import ShopRow
 SELECT_CALLER = (
     select(
         ShopRow.change_counter,
-        ShopRow.sync_epoch,
+        cast(ShopRow.sync_epoch, Text).label("sync_epoch"),
         MemberRow.role,
         DeviceRow.token_version,
         DeviceRow.last_sync_at,
@@ -41,14 +41,12 @@ class Caller:
     sync_epoch: str
 
 
-async def load_caller(executor: StatementExecutor, claims: AccessClaims) -> Caller:
-    """Load the caller, revoked or not.
+def build_caller(claims: AccessClaims, row: AnyRow | None) -> Caller:
+    """Build the caller, revoked or not, from a row of SELECT_CALLER.
 
     Signing a device out, removing its member and signing another member in on it all increment
     its `token_version`, so that one comparison covers the member and the device.
     """
-    parameters = {"shop_id": claims.shop_id, "device_id": claims.device_id}
-    row = (await executor.execute(SELECT_CALLER, parameters)).one_or_none()
     # Both happen after a database restore. The phone keeps its data on invalid_token.
     if row is None or claims.token_version > row.token_version:
         raise ApiError(ErrorCode.INVALID_TOKEN, "The token's device is unknown.")
@@ -64,8 +62,16 @@ async def load_caller(executor: StatementExecutor, claims: AccessClaims) -> Call
     )
 
 
-async def authenticate_caller(executor: StatementExecutor, claims: AccessClaims) -> Caller:
-    caller = await load_caller(executor, claims)
+def require_active(caller: Caller) -> Caller:
     if caller.is_revoked:
         raise ApiError(ErrorCode.ACCESS_REVOKED, "The member or the device was removed.")
     return caller
+
+
+async def load_caller(executor: StatementExecutor, claims: AccessClaims) -> Caller:
+    parameters = {"shop_id": claims.shop_id, "device_id": claims.device_id}
+    return build_caller(claims, (await executor.execute(SELECT_CALLER, parameters)).first())
+
+
+async def authenticate_caller(executor: StatementExecutor, claims: AccessClaims) -> Caller:
+    return require_active(await load_caller(executor, claims))

@@ -7,12 +7,13 @@ from sugi.database import Model
 
 
 class OtpCodeRow(Model):
-    """A sign-in code. The rate limits count the rows of the last hour, expired ones included."""
+    """A one-time code. The rate limits count the rows of the last hour, expired ones included."""
 
     __tablename__ = "otp_codes"
     __table_args__ = (Index(None, "client_address", "created_at"),)
 
-    phone: Mapped[str] = mapped_column(primary_key=True)
+    # A phone number for a sign-in, or a mail address that is being confirmed.
+    recipient: Mapped[str] = mapped_column(primary_key=True)
     created_at: Mapped[datetime] = mapped_column(primary_key=True)
     client_address: Mapped[str]
     code_hash: Mapped[str]

@@ -1,8 +1,10 @@
-"""Sign-in codes: issue, rate limits and verification."""
+"""One-time codes: issue, rate limits and verification."""
 
 import asyncio
+import logging
 import math
 import secrets
+from collections.abc import Awaitable, Callable
 from datetime import datetime, timedelta
 
 from passlib.hash import pbkdf2_sha256
@@ -11,39 +13,44 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sugi.auth.models import OtpCodeRow
+from sugi.auth.schemas import OtpRequestResponse
 from sugi.clock import get_current_time
 from sugi.database import lock_name
 from sugi.errors import ApiError, ErrorCode
-from sugi.senders import SendError, SmsSender
+from sugi.senders import SendError
 from sugi.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 CODE_LIFETIME = timedelta(minutes=5)
 RATE_LIMIT_WINDOW = timedelta(hours=1)
 MAX_ATTEMPT_COUNT = 3
-SMS_TEMPLATE = "सुगी कोड / Sugi code: {code}"
 
 
 async def send_code(
     session: AsyncSession,
     *,
     settings: Settings,
-    sms_sender: SmsSender,
-    phone: str,
+    recipient: str,
     client_address: str,
-) -> None:
-    """Store and send a new code, which replaces the phone's earlier ones. Commits."""
-    await check_hourly_limit(session, OtpCodeRow.phone, phone, settings.otp_hourly_limit_per_phone)
+    deliver_code: Callable[[str], Awaitable[None]],
+    failure_code: ErrorCode,
+) -> OtpRequestResponse:
+    """Store and send a new code, which replaces the recipient's earlier ones. Commits."""
+    await check_hourly_limit(
+        session, OtpCodeRow.recipient, recipient, settings.otp_hourly_limit_per_phone
+    )
     await check_hourly_limit(
         session, OtpCodeRow.client_address, client_address, settings.otp_hourly_limit_per_address
     )
-    latest_row = await lock_latest_code(session, phone)
+    latest_row = await lock_latest_code(session, recipient)
     if latest_row is not None and not latest_row.is_used:
         resend_time = latest_row.created_at + timedelta(seconds=settings.otp_resend_after_seconds)
         refuse_before(resend_time, ErrorCode.RESEND_TOO_SOON)
 
     code = f"{secrets.randbelow(1_000_000):06d}"
     row = OtpCodeRow(
-        phone=phone,
+        recipient=recipient,
         created_at=get_current_time(),
         client_address=client_address,
         code_hash=await asyncio.to_thread(pbkdf2_sha256.hash, code),
@@ -51,19 +58,24 @@ async def send_code(
     session.add(row)
     await session.commit()
     try:
-        await sms_sender.send_sms(phone=phone, text=SMS_TEMPLATE.format(code=code))
+        await deliver_code(code)
     except SendError as error:
         # The row still counts towards the hourly limits, but it does not delay a retry.
         row.is_used = True
         await session.commit()
-        raise ApiError(ErrorCode.SMS_SEND_FAILED, "The SMS sender refused the code.") from error
+        logger.error("A code was not sent: %s", error)
+        raise ApiError(failure_code, "The sender refused the code.") from error
+    return OtpRequestResponse(
+        resend_after_seconds=settings.otp_resend_after_seconds,
+        expires_in_seconds=int(CODE_LIFETIME.total_seconds()),
+    )
 
 
-async def consume_code(session: AsyncSession, *, phone: str, code: str) -> None:
-    """Mark the phone's code as used, or commit a failed attempt and raise."""
-    row = await lock_latest_code(session, phone)
+async def consume_code(session: AsyncSession, *, recipient: str, code: str) -> None:
+    """Mark the recipient's code as used, or commit a failed attempt and raise."""
+    row = await lock_latest_code(session, recipient)
     if row is None or row.is_used or row.created_at + CODE_LIFETIME <= get_current_time():
-        raise ApiError(ErrorCode.CODE_EXPIRED, "The phone has no valid code.")
+        raise ApiError(ErrorCode.CODE_EXPIRED, "The recipient has no valid code.")
 
     if row.failed_attempt_count < MAX_ATTEMPT_COUNT:
         if await asyncio.to_thread(pbkdf2_sha256.verify, code, row.code_hash):
@@ -80,10 +92,10 @@ async def consume_code(session: AsyncSession, *, phone: str, code: str) -> None:
     )
 
 
-async def lock_latest_code(session: AsyncSession, phone: str) -> OtpCodeRow | None:
+async def lock_latest_code(session: AsyncSession, recipient: str) -> OtpCodeRow | None:
     return await session.scalar(
         select(OtpCodeRow)
-        .where(OtpCodeRow.phone == phone)
+        .where(OtpCodeRow.recipient == recipient)
         .order_by(OtpCodeRow.created_at.desc())
         .limit(1)
         .with_for_update()

@@ -1,26 +1,32 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 
 from sugi.auth import otp, service
 from sugi.auth.schemas import OtpRequest, OtpRequestResponse, OtpVerifyRequest, SignInResponse
-from sugi.dependencies import ResourcesDependency, SessionDependency
+from sugi.dependencies import ClientAddressDependency, ResourcesDependency, SessionDependency
+from sugi.errors import ErrorCode
+
+SMS_TEMPLATE = "सुगी कोड / Sugi code: {code}"
 
 router = APIRouter(prefix="/auth/otp", tags=["auth"])
 
 
 @router.post("/request")
 async def request_otp(
-    body: OtpRequest, request: Request, session: SessionDependency, resources: ResourcesDependency
+    body: OtpRequest,
+    client_address: ClientAddressDependency,
+    session: SessionDependency,
+    resources: ResourcesDependency,
 ) -> OtpRequestResponse:
-    await otp.send_code(
+    async def deliver_code(code: str) -> None:
+        await resources.sms_sender.send_sms(phone=body.phone, text=SMS_TEMPLATE.format(code=code))
+
+    return await otp.send_code(
         session,
         settings=resources.settings,
-        sms_sender=resources.sms_sender,
-        phone=body.phone,
-        client_address=request.client.host if request.client else "unknown",
-    )
-    return OtpRequestResponse(
-        resend_after_seconds=resources.settings.otp_resend_after_seconds,
-        expires_in_seconds=int(otp.CODE_LIFETIME.total_seconds()),
+        recipient=body.phone,
+        client_address=client_address,
+        deliver_code=deliver_code,
+        failure_code=ErrorCode.SMS_SEND_FAILED,
     )
 
 
@@ -28,7 +34,7 @@ async def request_otp(
 async def verify_otp(
     body: OtpVerifyRequest, session: SessionDependency, resources: ResourcesDependency
 ) -> SignInResponse:
-    await otp.consume_code(session, phone=body.phone, code=body.code)
+    await otp.consume_code(session, recipient=body.phone, code=body.code)
     response = await service.sign_in_phone(session, token_codec=resources.token_codec, request=body)
     await session.commit()
     return response

@@ -4,7 +4,7 @@ from pydantic import Field
 
 from sugi.devices.schemas import KnownDevice
 from sugi.members.schemas import Role
-from sugi.schemas import DeviceLetter, Id, MobilePhone, Schema, ShortText
+from sugi.schemas import DeviceLetter, Id, MobilePhone, OtpCode, Schema, ShortText
 
 
 class OtpRequest(Schema):
@@ -18,7 +18,7 @@ class OtpRequestResponse(Schema):
 
 class OtpVerifyRequest(Schema):
     phone: MobilePhone
-    code: Annotated[str, Field(pattern=r"^[0-9]{6}$")]
+    code: OtpCode
     installation_id: Id
     device_name: ShortText
     known_devices: Annotated[list[KnownDevice], Field(max_length=100)]

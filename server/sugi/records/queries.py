@@ -1,11 +1,10 @@
 """Reads of stored records by id. Each costs one index lookup per id, whatever the shop's size."""
 
 from collections.abc import Iterable, Sequence, Set
-from typing import Any
 
-from sqlalchemy import Row, TextualSelect, column, text
+from sqlalchemy import TextualSelect, column, text
 
-from sugi.database import StatementExecutor
+from sugi.database import AnyRow, StatementExecutor
 from sugi.records.base import MutableRecord, RecordKey
 from sugi.records.conflicts import MutationKey
 from sugi.records.references import list_references
@@ -36,21 +35,26 @@ SELECT_MUTATIONS = build_lookup(
 
 async def select_by_ids(
     executor: StatementExecutor, statement: TextualSelect, shop_id: str, ids: Set[str]
-) -> Sequence[Row[*tuple[Any, ...]]]:
+) -> Sequence[AnyRow]:
     if not ids:
         return []
     return (await executor.execute(statement, {"shop_id": shop_id, "ids": ",".join(ids)})).all()
+
+
+def collect_ids(records: Iterable[SyncRecord]) -> set[str]:
+    """Collect the ids of `records` and of the records that they reference."""
+    ids = set()
+    for record in records:
+        ids.add(record.id)
+        ids.update(referenced_id for _, referenced_id in list_references(record))
+    return ids
 
 
 async def load_bodies(
     executor: StatementExecutor, shop_id: str, records: Iterable[SyncRecord]
 ) -> dict[RecordKey, str]:
     """Load the stored JSON of `records` and of the records that they reference."""
-    ids = set()
-    for record in records:
-        ids.add(record.id)
-        ids.update(referenced_id for _, referenced_id in list_references(record))
-    rows = await select_by_ids(executor, SELECT_RECORDS, shop_id, ids)
+    rows = await select_by_ids(executor, SELECT_RECORDS, shop_id, collect_ids(records))
     return {(record_type, record_id): body for record_type, record_id, body in rows}
 
 

@@ -49,6 +49,10 @@ WRITE_CHANGES = text("""
 """).columns(column("change_counter"))
 
 
+class StaleCounterError(Exception):
+    """Another write came between the read and the write. Nothing was written."""
+
+
 async def store_records(
     executor: StatementExecutor,
     *,
@@ -56,12 +60,11 @@ async def store_records(
     records: Sequence[SyncRecord],
     stored_bodies: Mapping[RecordKey, str],
     expected_counter: int | None = None,
-) -> bool:
+) -> None:
     """Write `records`, whose references must resolve, and update the sums, in one statement.
 
     `stored_bodies` is the result of `load_bodies`. Either hold the shop's lock while loading it, or
-    pass the change counter that was read before it as `expected_counter`. Returns False, having
-    written nothing, if the counter has changed since.
+    pass the change counter that was read before it as `expected_counter`.
     """
     winners = resolve_conflicts(
         records,
@@ -70,7 +73,7 @@ async def store_records(
         server_time=to_epoch_milliseconds(get_current_time()),
     )
     if not winners:
-        return True
+        return
 
     related = await load_related_records(executor, shop_id, winners, stored_bodies)
     record_rows = [build_record_row(record) for record in winners.values()]
@@ -92,7 +95,8 @@ async def store_records(
         "mutations": to_json(mutation_rows).decode(),
         "sum_deltas": to_json(sum_rows).decode(),
     }
-    return (await executor.execute(WRITE_CHANGES, parameters)).first() is not None
+    if (await executor.execute(WRITE_CHANGES, parameters)).first() is None:
+        raise StaleCounterError(f"The change counter of shop {shop_id} is not {expected_counter}.")
 
 
 async def load_related_records(

@@ -5,19 +5,19 @@ from collections.abc import Sequence
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import DBAPIError
 
-from sugi.auth.caller import Caller, authenticate_caller
 from sugi.auth.tokens import AccessClaims
 from sugi.database import StatementExecutor
 from sugi.dependencies import Resources
 from sugi.members.schemas import Role
-from sugi.records.queries import load_bodies, load_mutation_keys
+from sugi.records.queries import load_mutation_keys
 from sugi.records.schemas import SyncRecord, record_adapter
-from sugi.records.store import store_records
+from sugi.records.store import StaleCounterError, store_records
 from sugi.records.totals import has_consistent_totals
 from sugi.schemas import Id
 from sugi.shops.changes import lock_shop
 from sugi.sync.checks import check_references, check_staff_permissions
 from sugi.sync.errors import PushRejectedError
+from sugi.sync.queries import load_caller_and_bodies
 from sugi.sync.schemas import RecordRejection, RejectionCode
 
 
@@ -32,9 +32,9 @@ async def apply_push(
     # A shop's phones rarely push at the same moment, so the first attempt opens no transaction.
     try:
         async with resources.autocommit_engine.connect() as connection:
-            caller = await authenticate_caller(connection, claims)
-            if await attempt_push(connection, caller, raw_records):
-                return caller.sync_epoch
+            return await attempt_push(connection, claims, raw_records)
+    except StaleCounterError:
+        pass  # Repeated below, under the shop's lock.
     except DBAPIError as error:
         # A push is idempotent, so it can be repeated after a lost connection.
         if not error.connection_invalidated:
@@ -42,17 +42,14 @@ async def apply_push(
 
     async with resources.engine.begin() as connection:
         await lock_shop(connection, claims.shop_id)
-        caller = await authenticate_caller(connection, claims)
-        await attempt_push(connection, caller, raw_records)
-        return caller.sync_epoch
+        return await attempt_push(connection, claims, raw_records)
 
 
 async def attempt_push(
-    executor: StatementExecutor, caller: Caller, raw_records: Sequence[object]
-) -> bool:
-    """Return False, having stored nothing, if the shop has changed since `caller` was loaded."""
+    executor: StatementExecutor, claims: AccessClaims, raw_records: Sequence[object]
+) -> str:
     records, rejection_codes = parse_records(raw_records)
-    stored_bodies = await load_bodies(executor, caller.shop_id, records.values())
+    caller, stored_bodies = await load_caller_and_bodies(executor, claims, records.values())
 
     if caller.role is Role.STAFF:
         mutation_keys = await load_mutation_keys(executor, caller.shop_id, records.values())
@@ -76,13 +73,14 @@ async def attempt_push(
                 for index, code in sorted(rejection_codes.items())
             ]
         )
-    return await store_records(
+    await store_records(
         executor,
         shop_id=caller.shop_id,
         records=list(records.values()),
         stored_bodies=stored_bodies,
         expected_counter=caller.change_counter,
     )
+    return caller.sync_epoch
 
 
 def parse_records(

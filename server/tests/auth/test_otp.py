@@ -26,7 +26,7 @@ def get_wrong_code(code):
 
 def backdate_codes(database, phone, **duration):
     database.execute(
-        "UPDATE otp_codes SET created_at = created_at - %s WHERE phone = %s",
+        "UPDATE otp_codes SET created_at = created_at - %s WHERE recipient = %s",
         [timedelta(**duration), phone],
     )
 
@@ -49,7 +49,7 @@ def test_the_code_is_stored_as_a_hash(api, database, phone):
     api.request_code(phone)
 
     (code_hash,) = database.execute(
-        "SELECT code_hash FROM otp_codes WHERE phone = %s", [phone]
+        "SELECT code_hash FROM otp_codes WHERE recipient = %s", [phone]
     ).fetchone()
     assert code_hash.startswith("$pbkdf2-sha256$")
 
@@ -93,7 +93,7 @@ def test_parallel_guesses_get_three_attempts_in_all(api, database, phone):
         1,
         2,
     ]
-    query = "SELECT failed_attempt_count FROM otp_codes WHERE phone = %s"
+    query = "SELECT failed_attempt_count FROM otp_codes WHERE recipient = %s"
     assert database.execute(query, [phone]).fetchone() == (3,)
 
 

@@ -51,6 +51,7 @@ def start_server_process(settings: Settings) -> Iterator[ServerProcess]:
     port = find_free_port()
     environment = os.environ | {
         "DATABASE_URL": settings.database_url,
+        "STORAGE_DIRECTORY": str(settings.storage_directory),
         "TOKEN_SECRET": settings.token_secret.get_secret_value(),
     }
     command = [sys.executable, "-m", "dev", "--port", str(port)]

@@ -1,0 +1,2 @@
+class BackupError(Exception):
+    """A backup or restore was refused and changed nothing. The message is for the operator."""
