@@ -1,10 +1,10 @@
 export { hasCustomerHistory, isCustomerArchived } from './api/customerStatus';
-export { findCustomer, getCustomer } from './api/findCustomer';
+export { getCustomer } from './api/findCustomer';
 export { indexCustomersByPhone } from './api/indexCustomersByPhone';
 export * from './api/listCustomers';
 export { removeCustomer } from './api/removeCustomer';
 export { saveCustomer } from './api/saveCustomer';
 export { messages as customerMessages } from './locales';
-export { buildCustomerRecords, type CustomerDetails } from './model/buildCustomerRecords';
+export { buildCustomerRecords } from './model/buildCustomerRecords';
 export { formatCustomerCaption } from './model/formatCustomerCaption';
 export { searchCustomers } from './model/searchCustomers';

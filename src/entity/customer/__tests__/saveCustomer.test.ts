@@ -1,14 +1,9 @@
 import { getOutstanding } from '~/entity/ledger/core';
 
 import { buildOpeningBalance, buildPayment, createTestShop } from '../../../../dev/factories';
+import { findCustomer } from '../api/findCustomer';
 import { restoreCustomer } from '../api/restoreCustomer';
-import {
-  findCustomer,
-  listActiveCustomers,
-  listArchivedCustomers,
-  removeCustomer,
-  saveCustomer,
-} from '../core';
+import { listActiveCustomers, listArchivedCustomers, removeCustomer, saveCustomer } from '../core';
 
 test.each([1500_00, -200_00])('an opening balance of %d becomes the outstanding', async (paise) => {
   const { store } = await createTestShop();

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { getBillPath } from '~/entity/bill';
 import {
   formatTimelineTitle,
   type Account,
@@ -42,9 +43,9 @@ export function TimelineRow({ account, item, onOpenPayment }: TimelineRowProps) 
   function getPressHandler(): (() => void) | undefined {
     const { id, date, type } = item.target ?? entry;
     if (type === 'payment') return () => onOpenPayment({ id, date });
-    if (type === 'bill') return () => router.navigate(`/bills/${id}?date=${date}`);
+    if (type === 'bill') return () => router.navigate(getBillPath({ id, date }));
     if (entry.type !== 'salesReturn') return undefined;
-    return () => router.navigate(`/bills/${entry.billId}?date=${entry.billDate}`);
+    return () => router.navigate(getBillPath({ id: entry.billId, date: entry.billDate }));
   }
 
   return (

@@ -38,6 +38,7 @@ export function NextReminder({ customers, dates }: ReminderListProps) {
       <View className="flex-row gap-3">
         <Button
           variant="neutral"
+          className="min-w-24"
           label={t('skip')}
           onPress={() => setSkippedIds(new Set(skippedIds).add(customer.id))}
         />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { getCopyBillPath } from '~/entity/bill';
 import type { BillRecord } from '~/shared/api';
 import { commonMessages, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
@@ -20,7 +21,7 @@ export function BillCancelledSheet({ bill, onClose }: { bill: BillRecord; onClos
 
   function copyBill() {
     onClose();
-    router.navigate(`/bills/new?copyBillId=${bill.id}&copyBillDate=${bill.date}`);
+    router.navigate(getCopyBillPath(bill));
   }
 
   const footer = (

@@ -1,42 +1,40 @@
 import type { RefundSource } from '~/entity/ledger';
 import { useTranslation } from '~/shared/i18n';
-import { EmptyState, QueryResult, Sheet, Skeleton } from '~/shared/ui';
+import { EmptyState, ErrorState, Sheet } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { useRefundablePaise } from '../useRefundablePaise';
-import { RefundForm } from './RefundForm';
+import { RefundFormSheet } from './RefundFormSheet';
 
-interface RefundSheetProps extends RefundSource {
-  isOpen: boolean;
+interface RefundProps extends RefundSource {
   onClose: () => void;
 }
 
 /** Records money handed back from a customer's or a walk-in bill's unallocated credit. */
-export function RefundSheet({ isOpen, onClose, ...source }: RefundSheetProps) {
-  const t = useTranslation(messages);
-  return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('refundTitle')}>
-      <RefundContent source={source} onSaved={onClose} />
-    </Sheet>
-  );
+export function RefundSheet({ isOpen, ...props }: RefundProps & { isOpen: boolean }) {
+  return isOpen ? <OpenRefundSheet {...props} /> : null;
 }
 
-function RefundContent({ source, onSaved }: { source: RefundSource; onSaved: () => void }) {
+function OpenRefundSheet({ onClose, ...source }: RefundProps) {
   const t = useTranslation(messages);
+  const { data: refundablePaise, isPending, isError, refetch } = useRefundablePaise(source);
+
+  if (isPending) return null;
+  if (refundablePaise) {
+    return <RefundFormSheet source={source} refundablePaise={refundablePaise} onClose={onClose} />;
+  }
   return (
-    <QueryResult query={useRefundablePaise(source)} skeleton={<Skeleton rowCount={3} />}>
-      {(refundablePaise) =>
-        refundablePaise > 0 ? (
-          <RefundForm source={source} refundablePaise={refundablePaise} onSaved={onSaved} />
-        ) : (
-          <EmptyState
-            isCompact
-            icon="wallet-outline"
-            title={t('nothingToRefund')}
-            message={t('nothingToRefundMessage')}
-          />
-        )
-      }
-    </QueryResult>
+    <Sheet isOpen onClose={onClose} title={t('refundTitle')}>
+      {isError ? (
+        <ErrorState onRetry={() => refetch()} />
+      ) : (
+        <EmptyState
+          isCompact
+          icon="wallet-outline"
+          title={t('nothingToRefund')}
+          message={t('nothingToRefundMessage')}
+        />
+      )}
+    </Sheet>
   );
 }

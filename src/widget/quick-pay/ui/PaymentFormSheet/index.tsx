@@ -40,6 +40,7 @@ export function PaymentFormSheet({ customer, onSaved, onClose }: PaymentFormShee
 
   const footer = (
     <>
+      {/* During the save, the day's total would count this payment twice. */}
       {mode === 'cash' && !form.formState.isSubmitting && (
         <CashLimitNotice customerId={customer.id} date={date} cashPaise={amountPaise} />
       )}

@@ -10,6 +10,7 @@ import {
   Button,
   FormTextField,
   positiveAmountSchema,
+  Sheet,
   useFormSubmit,
   useToast,
   useZodForm,
@@ -17,13 +18,13 @@ import {
 
 import { messages } from '../../locales';
 
-interface RefundFormProps {
+interface RefundFormSheetProps {
   source: RefundSource;
   refundablePaise: number;
-  onSaved: () => void;
+  onClose: () => void;
 }
 
-export function RefundForm({ source, refundablePaise, onSaved }: RefundFormProps) {
+export function RefundFormSheet({ source, refundablePaise, onClose }: RefundFormSheetProps) {
   const t = useTranslation(messages);
   const store = useShopStore();
   const { showSuccess } = useToast();
@@ -43,11 +44,16 @@ export function RefundForm({ source, refundablePaise, onSaved }: RefundFormProps
   const submit = useFormSubmit(form, async (values) => {
     await saveRefund(store, source, values);
     showSuccess(t('refundSaved'));
-    onSaved();
+    onClose();
   });
 
   return (
-    <>
+    <Sheet
+      isOpen
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      title={t('refundTitle')}
+      footer={<Button label={t('saveRefund')} onPress={submit} />}>
       <View>
         <FormTextField
           isLarge
@@ -60,7 +66,6 @@ export function RefundForm({ source, refundablePaise, onSaved }: RefundFormProps
         />
         <PaymentModeControl value={modeField.value} onChange={modeField.onChange} />
       </View>
-      <Button label={t('saveRefund')} onPress={submit} />
-    </>
+    </Sheet>
   );
 }
