@@ -1,11 +1,12 @@
 import { reportMessages } from '~/entity/report/core';
+import { getCalendarDate } from '~/shared/lib';
 import { messages as gstMessages } from '~/view/gst-return/locales';
 import { messages as historyMessages } from '~/view/purchase-history/locales';
 import { messages as purchaseMessages } from '~/view/purchase-summary/locales';
 import { messages } from '~/view/reports/locales';
 import { messages as shareMessages } from '~/widget/report-share/locales';
 
-import { buildBill } from '../../dev/factories';
+import { buildBatch, buildBill, buildStockMovement } from '../../dev/factories';
 import { expect, type ScreenState } from '../support';
 
 type Context = Parameters<ScreenState['reach']>[0];
@@ -50,7 +51,7 @@ export const screens: ScreenState[] = [
       await expect(page.getByText(app.getTranslator(messages)('firstUse'))).toBeVisible();
     },
   },
-  createDemoState('day-bills', '/reports/sales/day/today'),
+  createDemoState('day-bills', `/reports/sales/day/${getCalendarDate(Date.now())}`),
   createDemoState('dues', '/reports/dues'),
   createDemoState('day-summary', '/reports/day-summary'),
   {
@@ -73,7 +74,19 @@ export const screens: ScreenState[] = [
     },
   },
   createDemoState('stock-register', '/reports/stock-register'),
-  createDemoState('expiry', '/reports/expiry'),
+  {
+    name: 'expiry',
+    async reach({ app, page, shops, device }) {
+      const { owner, product } = await shops.createStockedShop();
+      const batches = ['2026-12-20', '2027-01-31', '2027-03-15'].map((expiryDate, index) =>
+        buildBatch({ productId: product.id, batchNumber: `IM-${index + 1}`, expiryDate })
+      );
+      await owner.saveRecords([...batches, ...batches.map((batch) => buildStockMovement(batch))]);
+      await device.setTime('2027-01-11T10:00+05:30');
+      await app.openSignedIn(owner, '/reports/expiry');
+      await expect(page.getByTestId('report-summary')).toContainText('₹2,400');
+    },
+  },
   createDemoState('margin', '/reports/margin'),
   createDemoState('gst-return', '/reports/gst-return'),
   {

@@ -15,7 +15,7 @@ interface CategoryPurchaseListProps {
 
 function ShareBar({ percent }: { percent: number }) {
   return (
-    <View className="mt-1 h-1.5 overflow-hidden rounded-full bg-surface">
+    <View className="mt-1 h-1.5 w-full overflow-hidden rounded-full bg-surface">
       <View className="h-full rounded-full bg-primary" style={{ width: `${percent}%` }} />
     </View>
   );
