@@ -140,6 +140,19 @@ test('the draft survives a restart, and another customer replaces it only on req
   await expect(getQuantityInput(page)).toBeHidden();
 });
 
+test('a further line scrolls into view on a small phone', async ({ app, page, shops }) => {
+  const { owner, product } = await shops.createStockedShop();
+  const batches = ['2098-01-01', '2099-01-01'].map((expiryDate) =>
+    buildBatch({ productId: product.id, expiryDate })
+  );
+  await owner.saveRecords([...batches, ...batches.map((batch) => buildStockMovement(batch))]);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.openSignedIn(owner, '/bills/new');
+  await addLine(page, '25');
+  await getButton(page, 'Take the rest from other batches').click();
+  await expect(getQuantityInput(page).nth(2)).toBeInViewport({ ratio: 1 });
+});
+
 test('a failed write is shown and the draft can be saved afterwards', async ({
   app,
   page,
@@ -250,7 +263,7 @@ test('staff copy a cancelled bill, and can neither back-date nor cancel', async 
   await owner.saveRecords([bill, buildBillCancellation(bill)]);
   await app.openSignedIn(await shops.createStaff(owner, 'Sachin'), getBillPath(bill));
   await expect(page.getByText('Reason: Wrong product')).toBeVisible();
-  await getButton(page, 'Copy to a new bill').click();
+  await getButton(page, 'Copy into a new bill').click();
   await expect(getQuantityInput(page)).toHaveValue('6');
   await expect(getButton(page, 'Date:')).toBeHidden();
   await saveBill(page, 'KK-A-001');

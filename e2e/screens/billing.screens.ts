@@ -10,6 +10,7 @@ import {
   buildCustomer,
   buildInitialPayment,
   buildProduct,
+  buildShop,
   buildStockMovement,
 } from '../../dev/factories';
 import { expect, type ScreenState } from '../support';
@@ -21,8 +22,12 @@ const FERTILIZER_NAME = 'NPK 19:19:19, 1 kg';
 /** Creates a shop with three products and one part-paid bill. */
 async function createCounter({ shops, device }: Context) {
   await device.setTime('2027-01-11T11:42+05:30');
-  const { owner, category, product, batch, ...stockedShop } = await shops.createStockedShop();
-  const shop = { ...stockedShop.shop, upiId: 'shreekrushi@okbank', isRoundOffEnabled: true };
+  const { owner, category, product, batch } = await shops.createStockedShop();
+  const shop = buildShop({
+    id: owner.session.shopId,
+    upiId: 'shreekrushi@okbank',
+    isRoundOffEnabled: true,
+  });
   const customer = buildCustomer({ name: 'ज्ञानेश्वर पाटील', village: 'शिरूर' });
   const common = { categoryId: category.id, gstRate: 5, hsn: '3105' } as const;
   const fertilizer = buildProduct({
@@ -206,6 +211,15 @@ export const screens: ScreenState[] = [
       await owner.saveRecords([bill, buildInitialPayment(bill), buildBillCancellation(bill)]);
       await app.openSignedIn(owner, getBillPath(bill));
       await expect(page.getByText(app.getTranslator(detailMessages)('recordRefund'))).toBeVisible();
+    },
+  },
+  {
+    name: 'bill-not-found',
+    async reach({ app, page, shops }) {
+      await app.openSignedIn(await shops.createShop(), '/bills/unknown');
+      await expect(
+        page.getByText(app.getTranslator(detailMessages)('notFoundTitle'))
+      ).toBeVisible();
     },
   },
 ];

@@ -67,6 +67,13 @@ test('a second save during the first is ignored', async () => {
   ]);
 });
 
+test('opening the editor during a save starts the next bill', async () => {
+  const { store } = await createShopWithDraft();
+  const { editor } = await openEditor(store, {});
+  await Promise.all([editor.saveDraft(), openEditor(store, {})]);
+  expect(editor.state.getState()).toMatchObject({ phase: 'editing', draft: { lines: [] } });
+});
+
 test('the bill after a save is empty and keeps the bill type', async () => {
   const { store } = await createShopWithDraft();
   await (await openEditor(store, {})).editor.saveDraft();

@@ -92,6 +92,18 @@ export class DraftEditor {
     }
   }
 
+  /** Resolves when no save is running. */
+  waitForSave(): Promise<void> {
+    if (this.state.getState().phase !== 'saving') return Promise.resolve();
+    return new Promise((resolve) => {
+      const unsubscribe = this.state.subscribe(({ phase }) => {
+        if (phase === 'saving') return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   private get isEditing(): boolean {
     return this.state.getState().phase === 'editing';
   }

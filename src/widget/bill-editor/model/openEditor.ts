@@ -42,6 +42,7 @@ async function createRequestedDraft(
 export async function openEditor(store: ShopStore, request: EditorRequest): Promise<OpenedEditor> {
   const editor = editorsByStore.get(store) ?? new DraftEditor(store, await readDraft(store));
   editorsByStore.set(store, editor);
+  await editor.waitForSave();
   editor.resumeEditing();
 
   const requestedDraft = await createRequestedDraft(editor, request);

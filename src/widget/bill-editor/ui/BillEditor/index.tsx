@@ -19,6 +19,7 @@ import { ProductSuggestions } from '../ProductSuggestions';
 import { useDraftConflict } from '../useDraftConflict';
 import { useEditorRefresh } from '../useEditorRefresh';
 import { useEditorState } from '../useEditorState';
+import { useScrollToNewLine } from '../useScrollToNewLine';
 
 interface BillEditorProps {
   openedEditor: OpenedEditor;
@@ -31,7 +32,9 @@ export function BillEditor({ openedEditor, onSaved }: BillEditorProps) {
   const translateBill = useTranslation(billMessages);
   const { editor, restoredDraftId } = openedEditor;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
-  const hasLines = useEditorState(editor, ({ draft }) => draft.lines.length > 0);
+  const lineCount = useEditorState(editor, ({ draft }) => draft.lines.length);
+  const hasLines = lineCount > 0;
+  const scrollRef = useScrollToNewLine(lineCount);
   const editorProps = { editor, onOpenSheet: setSheetName };
   useEditorRefresh(editor);
   useDraftConflict(openedEditor);
@@ -49,6 +52,7 @@ export function BillEditor({ openedEditor, onSaved }: BillEditorProps) {
   return (
     <>
       <Screen
+        scrollRef={scrollRef}
         title={translateBill('newBill')}
         actions={
           hasLines && (

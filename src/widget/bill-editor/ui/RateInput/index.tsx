@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ProductRecord } from '~/shared/api';
 import { useFormatter, useTranslation } from '~/shared/i18n';
@@ -19,6 +19,7 @@ interface RateInputProps {
 export function RateInput({ product, value, isInvalid, onChangeText }: RateInputProps) {
   const t = useTranslation(messages);
   const { formatUnit } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       className={`ml-2 flex-1 flex-row items-center gap-0.5 rounded-xl px-2.5 ${isInvalid ? 'bg-danger-container' : 'bg-surface'}`}>
@@ -34,7 +35,7 @@ export function RateInput({ product, value, isInvalid, onChangeText }: RateInput
         value={value}
         onChangeText={onChangeText}
       />
-      {value.length <= MAX_LENGTH_WITH_UNIT && (
+      {value.length * fontScale <= MAX_LENGTH_WITH_UNIT && (
         <Text variant="caption" color="secondary" numberOfLines={1} className="max-w-[45%]">
           / {formatUnit(product.unit)}
         </Text>
