@@ -66,6 +66,17 @@ test('signs in on a retry after the server was unreachable', async ({ app, page,
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('asks for a retry when the server does not answer', async ({ app, page }) => {
+  await page.route('**/auth/otp/request', () => undefined);
+  await app.openSignedOut();
+
+  await new SignInDriver(app, createPhoneNumber()).submitPhone();
+
+  await expect(page.getByRole('alert')).toContainText('No reply in 15 seconds', {
+    timeout: 45_000,
+  });
+});
+
 test('resumes a failed first download on reconnect', async ({ app, page, shops }) => {
   await page.route('**/sync/pull*', (route) => route.abort());
   await app.openSignedIn(await shops.createShop(), '/', { isDownloaded: false });

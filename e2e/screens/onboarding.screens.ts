@@ -34,6 +34,18 @@ export const screens: ScreenState[] = [
     },
   },
   {
+    name: 'access-revoked',
+    async reach({ app, page, shops }) {
+      const owner = await shops.createShop();
+      const staff = await shops.createStaff(owner);
+      await app.openSignedIn(staff);
+      await owner.http.delete(`/members/${staff.session.memberId}`);
+      await expect(
+        page.getByText(app.getTranslator(signInMessages)('accessRevoked'))
+      ).toBeVisible();
+    },
+  },
+  {
     name: 'wrong-code',
     async reach({ app, page }) {
       const signIn = new SignInDriver(app, createPhoneNumber());

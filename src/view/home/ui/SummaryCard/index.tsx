@@ -22,7 +22,7 @@ function Figure({ label, paise, href, isPrimary = false }: FigureProps) {
     <Pressable
       aria-label={`${label}: ${formatMoney(paise)}`}
       onPress={() => router.navigate(href)}
-      className={isPrimary ? '' : 'flex-1'}>
+      className={isPrimary ? '' : 'min-w-[45%] grow'}>
       <Text variant={isPrimary ? 'body' : 'caption'} color="on-summary-secondary">
         {label}
       </Text>
@@ -33,13 +33,18 @@ function Figure({ label, paise, href, isPrimary = false }: FigureProps) {
 
 export function SummaryCard() {
   const t = useTranslation(messages);
-  const totals = getDailyTotals(useShopStore(), useToday());
+  const store = useShopStore();
+  const totals = getDailyTotals(store, useToday());
   const { duePaise, advancePaise } = useShopValue(getOutstandingTotals);
   return (
     <View className="gap-2.5 rounded-[20px] bg-summary px-[18px] py-3.5">
       <Figure isPrimary label={t('todaySales')} paise={getNetSalesPaise(totals)} href="/bills" />
-      <View className="flex-row gap-3 border-t border-summary-border pt-2.5">
-        <Figure label={t('todayCollections')} paise={getReceivedPaise(totals)} href="/bills" />
+      <View className="flex-row flex-wrap gap-x-3 border-t border-summary-border pt-2.5">
+        <Figure
+          label={t('todayCollections')}
+          paise={getReceivedPaise(totals)}
+          href={store.isOwner ? '/reports/day-summary' : '/bills'}
+        />
         <Figure label={t('totalOutstanding')} paise={duePaise} href="/customers" />
       </View>
       {advancePaise > 0 && (
