@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, SignInDriver, test } from './support';
 
 test('an edit of the shop details reaches the server', async ({ app, page, shops }) => {
   const owner = await shops.createShop();
@@ -28,9 +28,15 @@ test('a failed save keeps the typed details', async ({ app, page, device, shops 
   await expect(nameInput).toHaveValue('Shetkari Kendra');
 });
 
-test('sign-out warns of an unsent record and keeps it', async ({ app, page, device, shops }) => {
+test('sign-out warns of an unsent record, which syncs after the next sign-in', async ({
+  app,
+  page,
+  device,
+  shops,
+}) => {
+  const owner = await shops.createShop();
   await device.setState({ isOnline: false });
-  await app.openSignedIn(await shops.createShop(), '/settings');
+  await app.openSignedIn(owner, '/settings');
   await page.getByRole('button', { name: 'Shop details' }).click();
   await page.getByRole('textbox', { name: 'Shop name' }).fill('Shetkari Kendra');
   await page.getByRole('button', { name: 'Save' }).click();
@@ -41,4 +47,10 @@ test('sign-out warns of an unsent record and keeps it', async ({ app, page, devi
   await dialog.getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByText('1 unsent record is safe on this phone')).toBeVisible();
+
+  await device.setState({ isOnline: true });
+  await new SignInDriver(app, owner.session.phone).signIn();
+
+  await expect(page.getByRole('heading', { name: 'Shetkari Kendra' })).toBeVisible();
+  await expect.poll(() => owner.pullRecords('shop')).toMatchObject([{ name: 'Shetkari Kendra' }]);
 });
