@@ -55,6 +55,7 @@ describe('searchBills', () => {
     [{ query: ' kk-o-001 ' }, ['O-001']],
     [{ query: 'a १' }, ['A-001']],
     [{ query: 'KK-A' }, ['A-001']],
+    [{ query: 'KK-Z' }, []],
     [{ query: 'KK-O-999' }, []],
     [{ query: 'sunita' }, ['O-005', 'O-004']],
     [{ query: 'Shirur', status: 'unpaid' }, ['A-001']],

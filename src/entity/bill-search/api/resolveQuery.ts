@@ -31,6 +31,14 @@ async function findBillsByNumber(store: ShopStore, text: string) {
   });
 }
 
+/** Matches the start of a number, such as `KK-A`. A letter that has no bills reads no day. */
+async function matchSeries(store: ShopStore, text: string): Promise<QueryMatcher> {
+  const [, typedLetter = ''] = text.split('-');
+  const firstBills = await findBillsBySequence(store, 1);
+  const hasBills = firstBills.some(({ number }) => number.includes(`-${typedLetter}`));
+  return { dates: hasBills ? null : new Set(), isMatch: (bill) => bill.number.startsWith(text) };
+}
+
 async function matchCustomers(store: ShopStore, query: string): Promise<QueryMatcher> {
   const customers = searchCustomers(store.catalogue.customer.list(), query);
   const customerIds = new Set(customers.map((customer) => customer.id));
@@ -56,7 +64,7 @@ export async function resolveQuery(store: ShopStore, query: string): Promise<Que
     };
   }
   if (text.startsWith(`${store.shop.billPrefix}-`) && !NUMBER_PATTERN.test(text)) {
-    return { dates: null, isMatch: (bill) => bill.number.startsWith(text) };
+    return matchSeries(store, text);
   }
   return matchCustomers(store, query);
 }

@@ -30,7 +30,8 @@ export function useBillSearch(filter: BillFilter) {
   });
 
   function loadMore() {
-    if (!query.data?.hasMore) return;
+    // The list reports its end again after each render, also while the next page is being read.
+    if (!query.data?.hasMore || query.isPlaceholderData) return;
     const loadedCount = sumItems(query.data.groups, (group) => group.entries.length);
     setPage({ filterHash, size: 2 * loadedCount });
   }
