@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { View } from 'react-native';
 
+import { RevealChipContext } from '../ChipRow/revealChipContext';
 import { Icon, type IconName } from '../Icon';
 import { Pressable } from '../Pressable';
 import { Text } from '../Text';
@@ -15,6 +17,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, isSelected, hasMenu = false, icon }: ChipProps) {
+  const revealChip = useContext(RevealChipContext);
   const isRadio = isSelected !== undefined && !hasMenu;
   const color = isSelected ? 'primary' : 'foreground';
   return (
@@ -23,6 +26,8 @@ export function Chip({ label, onPress, isSelected, hasMenu = false, icon }: Chip
       aria-checked={isRadio ? isSelected : undefined}
       aria-label={label}
       onPress={onPress}
+      // Selection changes the font weight, and with it the layout.
+      onLayout={(event) => isRadio && isSelected && revealChip?.(event.nativeEvent.layout)}
       className="min-h-12 justify-center">
       <View
         className={`min-h-10 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-primary bg-primary-container' : 'border-border bg-background'}`}>

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useSingleFlight } from '../hooks/useSingleFlight';
 import { Icon, type IconName } from '../Icon';
 import { Pressable } from '../Pressable';
@@ -30,8 +32,11 @@ export function IconButton({
       onPress={() => handlePress()}
       pressedScale={0.9}
       style={{ opacity: isDisabled ? 0.35 : 1 }}
-      className={`h-12 w-12 items-center justify-center rounded-full ${variant === 'tonal' ? 'bg-primary-container' : 'bg-transparent'}`}>
-      {isPending ? <Spinner color={color} /> : <Icon name={icon} size={24} color={color} />}
+      className="h-12 w-12 p-1">
+      <View
+        className={`flex-1 items-center justify-center rounded-full ${variant === 'tonal' ? 'bg-primary-container' : 'bg-transparent'}`}>
+        {isPending ? <Spinner color={color} /> : <Icon name={icon} size={24} color={color} />}
+      </View>
     </Pressable>
   );
 }

@@ -37,22 +37,27 @@ export function OptionRow({
       disabled={isDisabled}
       onPress={onPress}
       pressedScale={0.99}
-      style={{ opacity: isDisabled ? 0.5 : 1 }}
       className="min-h-[52px] flex-row items-center gap-3 border-b border-border py-2">
       {leading}
       <View className="flex-1">
-        <Text variant={isChecked || description ? 'bodyStrong' : 'body'}>{label}</Text>
+        <Text
+          variant={isChecked || description ? 'bodyStrong' : 'body'}
+          color={isDisabled ? 'secondary' : 'foreground'}>
+          {label}
+        </Text>
         {description ? (
           <Text variant="caption" color="secondary">
             {description}
           </Text>
         ) : null}
       </View>
-      <Icon
-        name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
-        size={24}
-        color={isChecked ? 'primary' : 'outline'}
-      />
+      {!isDisabled && (
+        <Icon
+          name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
+          size={24}
+          color={isChecked ? 'primary' : 'outline'}
+        />
+      )}
     </Pressable>
   );
 }

@@ -48,7 +48,7 @@ export function SheetContent({
         height: isScrollable ? undefined : maxHeight,
         paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
       }}>
-      <View className="flex-row items-center pb-1 pl-5 pr-2">
+      <View className="flex-row items-center pb-2 pl-5 pr-2">
         <View className="flex-1">
           <Text role="heading" variant="heading" numberOfLines={2}>
             {title}
