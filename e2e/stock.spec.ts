@@ -86,7 +86,7 @@ test('a bill from another phone raises the low-stock notification', async ({
   ]);
 
   expect(await device.waitForCall('notification')).toMatchObject({
-    body: 'Imidacloprid 500 ml: 4 bottles left',
+    text: 'Imidacloprid 500 ml: 4 bottles left',
   });
 });
 
@@ -139,4 +139,29 @@ test('the owner adds a category and deletes an empty one', async ({ app, page, s
     /Seed/,
     /Herbicide/,
   ]);
+});
+
+test('a product on a bill is archived, and can be sold again', async ({ app, page, shops }) => {
+  const { owner } = await createSampleInventory(shops);
+  await app.openSignedIn(owner, '/products');
+  await page.getByRole('button', { name: 'Soybean' }).click();
+  await page.getByRole('button', { name: 'Archive product' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Archive product' }).click();
+  await page.getByRole('radio', { name: 'Archived 1' }).click();
+  await page.getByRole('button', { name: 'Soybean' }).click();
+  await page.getByRole('button', { name: 'Sell this again' }).click();
+
+  await expect(page.getByRole('button', { name: 'Add stock' })).toBeVisible();
+});
+
+test('the owner corrects the expiry of a batch', async ({ app, page, device, shops }) => {
+  const { owner, batch } = await shops.createStockedShop();
+  await app.openSignedIn(owner, `/batches/${batch.id}`);
+  await page.getByRole('button', { name: 'Edit batch' }).click();
+  await page.getByRole('radio', { name: 'Date' }).click();
+  await page.getByRole('button', { name: 'Expiry date' }).click();
+  await device.pickDate('2020-05-14');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByTestId('batch-card')).toContainText(/Expired.*14 May 2020/);
 });

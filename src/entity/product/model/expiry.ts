@@ -1,6 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '~/shared/lib';
 
-export const NEAR_EXPIRY_DAY_COUNT = 30;
+const NEAR_EXPIRY_DAY_COUNT = 30;
 
 export type ExpiryState = 'valid' | 'nearExpiry' | 'expired';
 

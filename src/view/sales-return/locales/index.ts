@@ -17,6 +17,7 @@ export const messages = defineMessages({
     accountAfter: 'Account after this',
     save: 'Save return',
     confirmTitle: 'Record a return of {{amount}}?',
+    confirmRefund: 'Give {{amount}} back to the customer.',
     confirmMessage:
       'The goods go back into stock and a credit note is made. It cannot be changed later.',
     saved: 'Return saved',
@@ -40,6 +41,7 @@ export const messages = defineMessages({
     accountAfter: 'यानंतर खाते',
     save: 'माल परत नोंदवा',
     confirmTitle: '{{amount}} चा माल परत नोंदवायचा?',
+    confirmRefund: 'ग्राहकाला {{amount}} परत द्या.',
     confirmMessage: 'माल साठ्यात जमा होईल आणि क्रेडिट नोट बनेल. ती नंतर बदलता येणार नाही.',
     saved: 'माल परत नोंदवला',
     notFound: 'हे बिल या फोनवर नाही',
@@ -62,6 +64,7 @@ export const messages = defineMessages({
     accountAfter: 'इसके बाद खाता',
     save: 'वापसी दर्ज करें',
     confirmTitle: '{{amount}} की वापसी दर्ज करें?',
+    confirmRefund: 'ग्राहक को {{amount}} लौटाएँ।',
     confirmMessage: 'माल स्टॉक में जुड़ेगा और क्रेडिट नोट बनेगा। इसे बाद में बदल नहीं सकते।',
     saved: 'वापसी दर्ज हुई',
     notFound: 'यह बिल इस फोन पर नहीं है',

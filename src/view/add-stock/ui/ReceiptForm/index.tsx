@@ -13,7 +13,6 @@ import { useFormatter, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import {
   Button,
-  Card,
   FormTextField,
   ListRow,
   MoreDetails,
@@ -62,14 +61,11 @@ export function ReceiptForm({ stock }: { stock: ProductStock }) {
   );
   return (
     <Screen title={translateBatch('addStock')} footer={footer}>
-      <Card className="py-0">
-        <ListRow
-          leading={<CategoryIcon categoryId={product.categoryId} />}
-          title={product.name}
-          subtitle={isFirstStock ? t('firstStock') : t('currentStock', createValues(stockMilli))}
-          hasDivider={false}
-        />
-      </Card>
+      <ListRow
+        leading={<CategoryIcon categoryId={product.categoryId} />}
+        title={product.name}
+        subtitle={isFirstStock ? t('firstStock') : t('currentStock', createValues(stockMilli))}
+      />
       <View>
         <FormTextField
           control={control}

@@ -10,7 +10,7 @@ import {
   getExpiryState,
 } from '~/entity/product';
 import { commonMessages, useFormatter, useTranslation } from '~/shared/i18n';
-import { parseQuantityOrZero } from '~/shared/lib';
+import { formatQuantity, parseQuantityOrZero } from '~/shared/lib';
 import { useShopStore } from '~/shared/storage';
 import {
   Button,
@@ -36,12 +36,13 @@ export function AdjustSheet({ product, batch, onClose }: BatchProps & { onClose:
   const { showSuccess } = useToast();
   const stockMilli = getBatchStock(store, batch.id);
   const stockText = formatQuantityWithUnit(stockMilli, product.unit);
-  const isExpired = getExpiryState(batch.expiryDate, store.getToday()) === 'expired';
+  const hasExpiredStock =
+    stockMilli > 0 && getExpiryState(batch.expiryDate, store.getToday()) === 'expired';
   const form = useZodForm(
     createAdjustmentSchema(stockMilli, t('exceedsStock', { quantity: stockText })),
     {
-      reason: isExpired && stockMilli > 0 ? 'expired' : 'countDifference',
-      quantityMilli: '',
+      reason: hasExpiredStock ? 'expired' : 'countDifference',
+      quantityMilli: hasExpiredStock ? formatQuantity(stockMilli) : '',
       note: '',
     }
   );

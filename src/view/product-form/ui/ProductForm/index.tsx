@@ -41,7 +41,9 @@ export function ProductForm({ productId, initialInput, save, onSaved }: ProductF
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
   const submit = useFormSubmit(form, async (fields) => {
-    if (hasDuplicateProduct(store, fields, productId)) {
+    // Two offline devices can add the same product, which must not block other edits.
+    const isRenamed = fields.name !== initialInput.name;
+    if (isRenamed && hasDuplicateProduct(store, fields, productId)) {
       form.setError('name', { message: t('duplicateName') }, { shouldFocus: true });
       return;
     }

@@ -7,6 +7,7 @@ import {
   listCategories,
   ProductRow,
   searchProducts,
+  stockStatusMessages,
   useInventory,
   type ProductStock,
 } from '~/entity/product';
@@ -51,6 +52,7 @@ function renderProduct(stock: ProductStock) {
 
 export function ProductList({ filter, query, onClearFilter }: ProductListProps) {
   const t = useTranslation(messages);
+  const translateStatus = useTranslation(stockStatusMessages);
   const sections = useSections(filter, query);
   const clearButton = filter && (
     <Button variant="secondary" label={t('showAll')} onPress={onClearFilter} />
@@ -59,7 +61,7 @@ export function ProductList({ filter, query, onClearFilter }: ProductListProps) 
     <View className="pt-1">
       {(filter === 'lowStock' || filter === 'nearExpiry') && <AlertPermissionNotice />}
       {(filter === 'expired' || filter === 'negativeStock') && sections.length > 0 && (
-        <Notice tone="warning" message={t(`${filter}Hint`)} />
+        <Notice tone="warning" title={translateStatus(filter)} message={t(`${filter}Hint`)} />
       )}
     </View>
   );

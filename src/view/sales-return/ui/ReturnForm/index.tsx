@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import { BuyerAvatar, type BillDetails } from '~/entity/bill';
-import { prorateReturn, saveSalesReturn } from '~/entity/sales-return';
+import { getRefundableAmount, prorateReturn, saveSalesReturn } from '~/entity/sales-return';
 import type { PaymentMode } from '~/shared/api';
 import { commonMessages, useFormatter, useTranslation } from '~/shared/i18n';
 import { formatMoney, formatQuantity } from '~/shared/lib';
 import { useShopStore } from '~/shared/storage';
 import {
   Button,
-  Card,
   confirm,
   ListRow,
   Screen,
@@ -37,6 +36,8 @@ export function ReturnForm({ details }: { details: BillDetails }) {
   const lines = parseReturnLines(details, texts);
   const quantitiesMilli = lines.map((line) => line.quantityMilli);
   const totals = prorateReturn(bill, returns, quantitiesMilli);
+  const refundablePaise = getRefundableAmount(store, details, totals.totalPaise);
+  const refundPaise = refundMode === null ? 0 : refundablePaise;
   const hasLines = totals.lines.length > 0;
   const hasErrors = lines.some((line) => line.error !== null);
   const disableGuard = useUnsavedChangesGuard(hasLines);
@@ -44,7 +45,10 @@ export function ReturnForm({ details }: { details: BillDetails }) {
   const [submit] = useSingleFlight(async () => {
     const isConfirmed = await confirm({
       title: t('confirmTitle', { amount: formatMoney(totals.totalPaise) }),
-      message: t('confirmMessage'),
+      message:
+        refundPaise > 0
+          ? `${t('confirmRefund', { amount: formatMoney(refundPaise) })} ${t('confirmMessage')}`
+          : t('confirmMessage'),
       confirmLabel: t('save'),
     });
     if (!isConfirmed) return;
@@ -62,15 +66,12 @@ export function ReturnForm({ details }: { details: BillDetails }) {
     <Screen
       title={t('title')}
       footer={<Button label={t('save')} isDisabled={!hasLines || hasErrors} onPress={submit} />}>
-      <Card className="py-0">
-        <ListRow
-          leading={<BuyerAvatar name={bill.buyer?.name} />}
-          title={bill.buyer?.name ?? translateCommon('walkIn')}
-          subtitle={`${bill.number} · ${formatDate(bill.date)}`}
-          value={formatMoney(bill.totalPaise)}
-          hasDivider={false}
-        />
-      </Card>
+      <ListRow
+        leading={<BuyerAvatar name={bill.buyer?.name} />}
+        title={bill.buyer?.name ?? translateCommon('walkIn')}
+        subtitle={`${bill.number} · ${formatDate(bill.date)}`}
+        value={formatMoney(bill.totalPaise)}
+      />
       <SectionHeader
         size="large"
         title={t('question')}
@@ -86,7 +87,9 @@ export function ReturnForm({ details }: { details: BillDetails }) {
       ))}
       {hasLines && (
         <Settlement
-          details={details}
+          customerId={bill.customerId}
+          isRefundable={refundablePaise > 0}
+          refundPaise={refundPaise}
           totals={totals}
           refundMode={refundMode}
           onChange={setRefundMode}

@@ -1,6 +1,6 @@
-import { billMessages, type BillDetails } from '~/entity/bill';
+import { billMessages } from '~/entity/bill';
 import { formatBalance, getOutstanding } from '~/entity/ledger';
-import { getRefundableAmount, type ReturnTotals } from '~/entity/sales-return';
+import type { ReturnTotals } from '~/entity/sales-return';
 import type { PaymentMode } from '~/shared/api';
 import { useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
@@ -10,22 +10,28 @@ import { Card, SegmentedControl, ValueRow, type Option } from '~/shared/ui';
 import { messages } from '../../locales';
 
 interface SettlementProps {
-  details: BillDetails;
+  customerId: string | null;
+  isRefundable: boolean;
+  refundPaise: number;
   totals: ReturnTotals;
   refundMode: PaymentMode | null;
   onChange: (refundMode: PaymentMode | null) => void;
 }
 
 /** Offers a refund of the part that was paid, and shows the effect on the customer's account. */
-export function Settlement({ details, totals, refundMode, onChange }: SettlementProps) {
+export function Settlement({
+  customerId,
+  isRefundable,
+  refundPaise,
+  totals,
+  refundMode,
+  onChange,
+}: SettlementProps) {
   const t = useTranslation(messages);
   const translateBill = useTranslation(billMessages);
   const language = useLanguage();
   const store = useShopStore();
-  const { customerId } = details.bill;
   const { totalPaise, roundOffPaise } = totals;
-  const refundablePaise = getRefundableAmount(store, details, totalPaise);
-  const refundPaise = refundMode === null ? 0 : refundablePaise;
   const options: Option<PaymentMode | null>[] = [
     ...(customerId === null ? [] : [{ value: null, label: t('account') }]),
     { value: 'cash', label: t('cashRefund') },
@@ -33,7 +39,7 @@ export function Settlement({ details, totals, refundMode, onChange }: Settlement
   ];
   return (
     <>
-      {refundablePaise > 0 && (
+      {isRefundable && (
         <SegmentedControl
           accessibilityLabel={t('settlement')}
           options={options}
