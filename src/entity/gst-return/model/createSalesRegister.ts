@@ -39,7 +39,7 @@ function formatNote({ record, bill, isCancelled }: RegisterRow): string | null {
   const notes = [
     isCancelled && 'Cancelled',
     record.type === 'salesReturn' && `Against ${bill.number}`,
-    isUnreportedBill(bill) && 'REVIEW: no GST charged; counted in docs, in no other GSTR-1 table',
+    isUnreportedBill(bill) && 'REVIEW: no GST charged',
   ];
   return notes.filter(Boolean).join('. ') || null;
 }

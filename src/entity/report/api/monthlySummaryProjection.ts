@@ -1,14 +1,9 @@
 import { groupItems } from '~/shared/lib';
-import {
-  readList,
-  type Projection,
-  type RecordEffect,
-  type Transaction,
-} from '~/shared/storage/core';
+import type { Projection, RecordEffect, Transaction } from '~/shared/storage/core';
 
 import { batchSummary } from '../model/batchSummary';
 import { customerSummary } from '../model/customerSummary';
-import { addEntries, type MonthlySummary } from '../model/monthlySummary';
+import { addEntries, getListKey, type MonthlySummary } from '../model/monthlySummary';
 import { getMonthKey } from '../model/period';
 
 async function updateSummary<Field extends string>(
@@ -16,13 +11,15 @@ async function updateSummary<Field extends string>(
   summary: MonthlySummary<Field>,
   effects: RecordEffect[]
 ): Promise<void> {
-  const changes = effects
-    .map(({ record, sign }) => ({ date: record.date, entries: summary.listEntries(record), sign }))
-    .filter(({ entries }) => entries.length > 0);
-  for (const [monthKey, monthChanges] of groupItems(changes, ({ date }) => getMonthKey(date))) {
-    const sumsById = new Map(await readList(transaction, summary.index, monthKey));
-    for (const { entries, sign } of monthChanges) addEntries(sumsById, entries, sign);
-    transaction.setList(summary.index, monthKey, Array.from(sumsById));
+  const changes = effects.flatMap(({ record, sign }) => {
+    const monthKey = getMonthKey(record.date);
+    return summary.listEntries(record).map((entry) => ({ monthKey, entry, sign }));
+  });
+  const changesByKey = groupItems(changes, ({ monthKey, entry: [id] }) => getListKey(monthKey, id));
+  for (const [key, entries] of await transaction.readLists(summary.index, changesByKey.keys())) {
+    const sumsById = new Map(entries);
+    for (const { entry, sign } of changesByKey.get(key) ?? []) addEntries(sumsById, [entry], sign);
+    transaction.setList(summary.index, key, Array.from(sumsById));
   }
 }
 

@@ -1,14 +1,18 @@
 import { groupItems, isDateInRange, yieldToEventLoop, type DateRange } from '~/shared/lib';
 import {
   listHistoryDates,
-  readList,
   scanHistory,
   type HistoryDay,
   type ScanOptions,
   type ShopStore,
 } from '~/shared/storage/core';
 
-import { addEntries, type MonthlySummary, type Sums } from '../model/monthlySummary';
+import {
+  addEntries,
+  getMonthListKeys,
+  type MonthlySummary,
+  type Sums,
+} from '../model/monthlySummary';
 import { getMonthKey } from '../model/period';
 
 /**
@@ -29,7 +33,8 @@ export async function readSums<Field extends string>(
     if (dates.length < monthDates.length) {
       datesToScan.push(...dates);
     } else {
-      addEntries(sumsById, await readList(store, summary.index, monthKey));
+      const lists = await store.readLists(summary.index, getMonthListKeys(monthKey));
+      for (const entries of lists.values()) addEntries(sumsById, entries);
       await yieldToEventLoop();
     }
   }

@@ -1,3 +1,4 @@
+import type { Language } from '~/shared/i18n/core';
 import { sumItems, type DateRange } from '~/shared/lib';
 import type { CellValue, Column, Worksheet } from '~/shared/spreadsheet';
 
@@ -14,6 +15,8 @@ export interface Report {
   subtitle: string;
   /** Without an extension. */
   fileName: string;
+  /** Set when the report does not follow the app's language. */
+  language?: Language;
   tables: ReportTable[];
 }
 

@@ -2,7 +2,7 @@ import { defineIndex } from '~/shared/storage/core';
 
 import type { MonthlySummary } from './monthlySummary';
 
-const WALK_IN_ID = 'walkIn';
+const WALK_IN_ID = '00000000-0000-0000-0000-000000000000';
 
 /** By customer id, with all walk-in bills under one id. `amountPaise` is net of returns. */
 export const customerSummary: MonthlySummary<'billCount' | 'amountPaise'> = {

@@ -1,3 +1,4 @@
+import { getMemberName } from '~/entity/member/core';
 import {
   createReportTable,
   reportMessages,
@@ -11,7 +12,6 @@ import type { CalendarDate } from '~/shared/lib';
 
 import { messages } from '../locales';
 import { COUNTER_FIELDS } from './counterFields';
-import { formatMemberName } from './formatMemberName';
 
 export function createDaySummaryReport(
   { members }: DaySummary,
@@ -32,7 +32,7 @@ export function createDaySummaryReport(
     {
       header: t('member'),
       kind: 'text',
-      getValue: (row) => formatMemberName(row.member, language),
+      getValue: (row) => getMemberName(row.member, language),
     },
     {
       header: translateReport('bills'),

@@ -14,6 +14,7 @@ export function createGstReport(gstReturn: GstReturn, period: Period): Report {
     title: isReturn ? 'GSTR-1' : 'Sales register',
     subtitle: formatPeriod(period, createFormatter('en')),
     fileName: createReportFileName(isReturn ? 'GSTR-1' : 'sales', period),
+    language: 'en',
     tables: listFileTables(gstReturn),
   };
 }

@@ -4,6 +4,7 @@ import {
   renderLetterhead,
   renderTable,
   type Html,
+  type HtmlValue,
   type PrintableDocument,
 } from '~/shared/document/core';
 import {
@@ -21,19 +22,33 @@ import { formatCreationTime, type ReportContext } from './ReportContext';
 
 /** About 150 pages. A phone's print engine lays out the whole document in memory. */
 const MAX_PDF_ROW_COUNT = 6000;
-const MAX_REGULAR_COLUMN_COUNT = 7;
+const MAX_REGULAR_COLUMN_COUNT = 6;
+const MAX_COMPACT_COLUMN_COUNT = 10;
+/** Matches a code such as a bill number, which must not wrap at its hyphens. */
+const CODE_PATTERN = /^\S{1,16}$/;
 
 const STYLES = `
   .grid th.numeric { white-space: normal; }
   .grid td:not(.numeric) { overflow-wrap: break-word; }
-  .compact .grid, .compact .grid th { font-size: 0.66rem; }
-  .compact .grid th, .compact .grid td { padding: 0.25rem 0.2rem; }
+  .code { white-space: nowrap; }
+  .compact .grid, .compact .grid th { font-size: 0.85rem; }
+  .compact .grid th, .compact .grid td { padding: 0.3rem; }
+  .dense .grid, .dense .grid th { font-size: 0.66rem; }
+  .dense .grid th, .dense .grid td { padding: 0.25rem 0.2rem; }
 `;
 
-function formatCell(value: CellValue, kind: ColumnKind, formatter: Formatter): CellValue {
-  if (typeof value === 'string') return kind === 'date' ? formatter.formatDate(value) : value;
+function formatCell(value: CellValue, kind: ColumnKind, formatter: Formatter): HtmlValue {
+  if (typeof value === 'string') {
+    if (kind === 'date') return formatter.formatDate(value);
+    return CODE_PATTERN.test(value) ? html`<span class="code">${value}</span>` : value;
+  }
   if (value === null || kind === 'number') return value;
   return kind === 'amount' ? formatMoney(value) : formatQuantity(value);
+}
+
+function getDensityClass(columnCount: number): string {
+  if (columnCount > MAX_COMPACT_COLUMN_COUNT) return 'dense';
+  return columnCount > MAX_REGULAR_COLUMN_COUNT ? 'compact' : '';
 }
 
 /** Omits the columns that are empty in every row. */
@@ -52,7 +67,7 @@ function renderReportTable({ columns, rows, totals }: ReportTable, language: Lan
             : (formatCell(totals?.[index] ?? null, kind, formatter) ?? undefined),
       }
   );
-  const className = columns.length > MAX_REGULAR_COLUMN_COUNT && 'compact';
+  const className = getDensityClass(columns.length);
   return html`<div class="${className}">${renderTable(tableColumns, rows)}</div>`;
 }
 

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
 
+import { getMemberName } from '~/entity/member/core';
 import { reportMessages, SummaryCard, type DaySummary, type MemberTotals } from '~/entity/report';
 import { useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
 import { Avatar, Divider, EmptyState, SectionHeader, Text, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import { formatMemberName } from '../../model/formatMemberName';
 import { CounterRows } from '../CounterRows';
 
 function MemberCard({ totals }: { totals: MemberTotals }) {
   const t = useTranslation(messages);
   const translateReport = useTranslation(reportMessages);
-  const name = formatMemberName(totals.member, useLanguage());
+  const name = getMemberName(totals.member, useLanguage());
   return (
     <View testID="member-totals" className="rounded-2xl border border-border px-4 py-3">
       <View className="flex-row items-center gap-3 pb-2">

@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { reportMessages, SummaryCard } from '~/entity/report';
 import { useFormatter, useTranslation } from '~/shared/i18n';
 import { addCalendarDays, formatMoney, groupItems, sumItems } from '~/shared/lib';
-import { useShopValue, type ShopStore } from '~/shared/storage';
+import { useShopStore } from '~/shared/storage';
 import { Chip, ChipRow, EmptyState, Screen, SectionList, useToday } from '~/shared/ui';
 import { ShareReportButton } from '~/widget/report-share';
 
@@ -27,9 +27,7 @@ export function ExpiryListView() {
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const lastDate = addCalendarDays(today, dayCount);
   const date = formatter.formatDate(lastDate);
-  const rows = useShopValue(
-    useCallback((store: ShopStore) => listExpiringBatches(store, lastDate), [lastDate])
-  );
+  const rows = listExpiringBatches(useShopStore(), lastDate);
   const rowsByTitle = groupItems(rows, ({ expiryDate }) =>
     expiryDate < today ? t('expired') : formatter.formatMonth(expiryDate)
   );

@@ -27,7 +27,11 @@ export function useShareReport(createReport: CreateReport | undefined) {
     const report = await createReport?.(language);
     if (!report) return;
     if (format === 'pdf' && isTooLongForPdf(report)) return showError(t('tooLongForPdf'));
-    const context = { shop: store.shop, language, createdAt: store.clock.now() };
+    const context = {
+      shop: store.shop,
+      language: report.language ?? language,
+      createdAt: store.clock.now(),
+    };
     const file =
       format === 'pdf'
         ? await createPdf(services, createReportDocument(report, context))
