@@ -40,7 +40,7 @@ export interface BillDraft {
   payment: DraftPayment;
 }
 
-export function canIssueGstBill(shop: Pick<ShopRecord, 'gstin' | 'isComposition'>): boolean {
+function canIssueGstBill(shop: Pick<ShopRecord, 'gstin' | 'isComposition'>): boolean {
   return shop.gstin !== null && !shop.isComposition;
 }
 

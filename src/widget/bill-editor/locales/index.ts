@@ -2,7 +2,6 @@ import { defineMessages } from '~/shared/i18n/core';
 
 export const messages = defineMessages({
   en: {
-    chooseCustomer: 'Choose customer',
     choose: 'Choose',
     walkInHint: 'For udhar, choose a customer',
     billType: 'Bill type',
@@ -83,7 +82,6 @@ export const messages = defineMessages({
     keepDraft: 'Finish that bill',
   },
   mr: {
-    chooseCustomer: 'ग्राहक निवडा',
     choose: 'निवडा',
     walkInHint: 'उधारीसाठी ग्राहक निवडा',
     billType: 'बिलाचा प्रकार',
@@ -164,7 +162,6 @@ export const messages = defineMessages({
     keepDraft: 'तेच बिल पूर्ण करा',
   },
   hi: {
-    chooseCustomer: 'ग्राहक चुनें',
     choose: 'चुनें',
     walkInHint: 'उधार के लिए ग्राहक चुनें',
     billType: 'बिल का प्रकार',
