@@ -121,3 +121,19 @@ test('Remind all takes one tap a customer, also without WhatsApp', async ({
   await expect(page.getByText('Reminded: Today')).toHaveCount(2);
   await expect(page.getByText('Nobody is left to remind today.')).toBeVisible();
 });
+
+test('contacts appear on return from granting the permission in Settings', async ({
+  app,
+  page,
+  device,
+  shops,
+}) => {
+  await device.setState({ contactsPermission: 'denied' });
+  await app.openSignedIn(await shops.createShop(), '/customers/contacts');
+  await page.getByRole('button', { name: 'Open Settings' }).click();
+
+  await device.setState({ contactsPermission: 'granted' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect(page.getByRole('checkbox', { name: 'गणेश शिंदे' })).toBeVisible();
+});

@@ -19,8 +19,7 @@ export const messages = defineMessages({
     unallocated: 'Unallocated (advance)',
     paymentMode: 'Payment mode',
     cashLimitTitle: 'Cash of {{limit}} or more',
-    cashLimitMessage:
-      'This makes {{amount}} in cash from one person in a day, which the law does not allow. Take it by UPI instead.',
+    cashLimitMessage: '{{amount}} from one person in a day is against the law. Use UPI.',
     upiQrLabel: 'UPI QR code',
     scanToPay: 'Scan to pay',
     scanToPayAmount: 'Scan to pay {{amount}}',
@@ -45,8 +44,7 @@ export const messages = defineMessages({
     unallocated: 'बिलाला न लावलेले (आगाऊ)',
     paymentMode: 'पैसे देण्याची पद्धत',
     cashLimitTitle: '{{limit}} किंवा जास्त रोख',
-    cashLimitMessage:
-      'एका दिवसात एकाच व्यक्तीकडून {{amount}} रोख होत आहेत. कायद्याने हे चालत नाही. UPI ने घ्या.',
+    cashLimitMessage: 'एका दिवसात एकाकडून {{amount}} रोख घेणे कायद्याने चालत नाही. UPI ने घ्या.',
     upiQrLabel: 'UPI QR कोड',
     scanToPay: 'स्कॅन करून पैसे द्या',
     scanToPayAmount: 'स्कॅन करून {{amount}} द्या',
@@ -71,7 +69,7 @@ export const messages = defineMessages({
     unallocated: 'बिल में नहीं लगा (एडवांस)',
     paymentMode: 'भुगतान का तरीका',
     cashLimitTitle: '{{limit}} या ज़्यादा नकद',
-    cashLimitMessage: 'एक दिन में एक ही व्यक्ति से {{amount}} नकद हो रहे हैं। कानून में यह मना है। UPI से लें।',
+    cashLimitMessage: 'एक दिन में एक व्यक्ति से {{amount}} नकद लेना कानूनन मना है। UPI से लें।',
     upiQrLabel: 'UPI QR कोड',
     scanToPay: 'स्कैन करके पैसे दें',
     scanToPayAmount: 'स्कैन करके {{amount}} दें',

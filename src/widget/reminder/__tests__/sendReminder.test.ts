@@ -32,7 +32,7 @@ test('names the shop, the outstanding, each open bill and the UPI ID', async () 
     'Bill KK-O-002 (3 May 2026): ₹300',
     '',
     'You can pay by UPI to kisan@okbank',
-    'Please pay at your earliest. Thank you.',
+    'Please pay soon. Thank you.',
   ]);
 });
 

@@ -11,7 +11,7 @@ export const messages = defineMessages({
     otherDebits: { one: '1 more bill: {{amount}}', other: '{{count}} more bills: {{amount}}' },
     lessAdvance: 'Less already paid: {{amount}}',
     payByUpi: 'You can pay by UPI to {{upiId}}',
-    closing: 'Please pay at your earliest. Thank you.',
+    closing: 'Please pay soon. Thank you.',
   },
   mr: {
     remind: 'आठवण',

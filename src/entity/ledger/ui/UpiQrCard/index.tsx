@@ -9,7 +9,7 @@ import { messages } from '../../locales';
 import { createUpiLink } from '../../model/createUpiLink';
 
 /** The shop's UPI QR code for `amountPaise`, or the reason why there is none. */
-export function UpiQrCard({ amountPaise, note }: { amountPaise: number; note?: string }) {
+export function UpiQrCard({ amountPaise }: { amountPaise: number }) {
   const t = useTranslation(messages);
   const { upiId, name } = useShopStore().shop;
   if (!upiId) return <Notice icon="qr-code-outline" message={t('noUpiId')} />;
@@ -17,7 +17,7 @@ export function UpiQrCard({ amountPaise, note }: { amountPaise: number; note?: s
     <Card className="flex-row items-center gap-3">
       <QrCode
         size={148}
-        value={createUpiLink({ upiId, payeeName: name, amountPaise, note })}
+        value={createUpiLink({ upiId, payeeName: name, amountPaise })}
         accessibilityLabel={t('upiQrLabel')}
       />
       <View className="flex-1 gap-1">

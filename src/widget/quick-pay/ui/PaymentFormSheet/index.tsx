@@ -82,7 +82,7 @@ export function PaymentFormSheet({ customer, onSaved, onClose }: PaymentFormShee
       </View>
       {mode === 'upi' && (
         <View className="gap-2">
-          <UpiQrCard amountPaise={amountPaise} note={customer.name} />
+          <UpiQrCard amountPaise={amountPaise} />
           <FormTextField
             isOptional
             control={form.control}
