@@ -12,6 +12,6 @@ export function buildSyncRecords(
     const timestamp = firstTimestamp + index;
     // The schema drops the metadata that the record's type does not have.
     const metadata = { updatedAt: timestamp, recordedAt: timestamp, mutationId: createId() };
-    return syncRecordSchema.parse({ authorId: memberId, deviceLetter, ...metadata, ...input });
+    return syncRecordSchema.parse({ authorId: memberId, deviceLetter, ...input, ...metadata });
   });
 }

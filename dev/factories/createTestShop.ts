@@ -19,6 +19,8 @@ import { buildSyncRecords } from './buildSyncRecords';
 export interface TestShopOptions {
   shop?: Overrides<ShopRecord>;
   role?: Role;
+  /** Stores only the shop and the category. */
+  isEmpty?: boolean;
   keyValueStore?: KeyValueStore;
   clock?: Clock;
 }
@@ -48,7 +50,8 @@ export async function createTestShop(options: TestShopOptions = {}) {
   };
   const reopenStore = () => openBooks({ keyValueStore, clock, session });
   const store = await reopenStore();
-  const inputs = [shop, category, product, batch, buildStockMovement(batch), customer];
+  const sampleInputs = options.isEmpty ? [] : [product, batch, buildStockMovement(batch), customer];
+  const inputs = [shop, category, ...sampleInputs];
   await store.applyPull(buildSyncRecords(session, inputs, clock.now() - inputs.length), {
     hasCompletedDownload: true,
     members: [{ id: session.memberId, phone: session.phone, name: null, role, isActive: true }],

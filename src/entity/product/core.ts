@@ -3,7 +3,7 @@ export { adjustStock } from './api/adjustStock';
 export { deleteCategory } from './api/deleteCategory';
 export { getBatchStock } from './api/getBatchStock';
 export { getInventory, type Inventory } from './api/getInventory';
-export { hasDuplicateProduct } from './api/hasDuplicateProduct';
+export { getProductKey, hasDuplicateProduct } from './api/hasDuplicateProduct';
 export { hasSales } from './api/hasSales';
 export { countCategoryProducts, listCategories } from './api/listCategories';
 export { listProductBatches } from './api/listProductBatches';

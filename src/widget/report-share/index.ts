@@ -1,2 +1,3 @@
 export { writeCsvFiles } from './api/writeReportFiles';
 export { ShareReportButton } from './ui/ShareReportButton';
+export { writeWorkbookFile } from './api/writeReportFiles';

@@ -5,7 +5,7 @@ import { getInventory } from './getInventory';
 
 type ProductIdentity = Pick<ProductRecord, 'name' | 'manufacturer'>;
 
-function getProductKey({ name, manufacturer }: ProductIdentity): string {
+export function getProductKey({ name, manufacturer }: ProductIdentity): string {
   return `${name}|${manufacturer ?? ''}`.replace(/\s/g, '').toLowerCase();
 }
 

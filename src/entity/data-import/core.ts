@@ -1,0 +1,7 @@
+export { previewImport, type ImportRow } from './api/previewImport';
+export { saveImport } from './api/saveImport';
+export { fieldMessages } from './locales/fields';
+export { createTemplate } from './model/createTemplate';
+export * from './model/findTable';
+export { formatProblem, formatRefusal } from './model/formatProblem';
+export { isError } from './model/RowReader';

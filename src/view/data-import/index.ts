@@ -1,0 +1,1 @@
+export { DataImportView } from './ui/DataImportView';
