@@ -43,10 +43,10 @@ export class SimulatedPhone {
     this.store = null;
   }
 
-  async reinstall(): Promise<void> {
+  async reinstall(memberName: MemberName): Promise<void> {
     this.disk = new FaultyDisk();
     this.installationId = createId();
-    await this.signIn();
+    await this.signIn(memberName);
   }
 
   /** Drops everything in memory and opens the store from the disk. */

@@ -135,7 +135,7 @@ export class Simulation {
     this.network.refusedIds.clear();
     await this.settlePhones();
     this.restoreBackup = null;
-    await phone.reinstall();
+    await phone.reinstall(this.isStaffRemoved ? 'owner' : phone.memberName);
   }
 
   /** Restarts and syncs every phone without faults. The owner signs in where only the owner can send. */
