@@ -8,6 +8,7 @@ import type { DeviceCall, FakeDevice } from '../fakes/fakeDevice';
 
 const TITLES: Record<DeviceCall['kind'], string> = {
   signInCode: 'SMS received',
+  mailCode: 'Mail received',
   whatsAppText: 'WhatsApp',
   whatsAppFile: 'WhatsApp',
   shareText: 'Share sheet',

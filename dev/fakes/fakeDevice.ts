@@ -7,6 +7,7 @@ import { DEFAULT_DEVICE_STATE, type DeviceState } from './deviceState';
 /** What the app handed to the device, after the fallbacks that the native adapters apply. */
 export type DeviceCall =
   | { kind: 'signInCode'; phone: string; text: string }
+  | { kind: 'mailCode'; text: string }
   | { kind: 'whatsAppText'; phone: string; text: string }
   | { kind: 'whatsAppFile'; phone: string | null; file: LocalFile }
   | { kind: 'shareText'; text: string }

@@ -20,6 +20,7 @@ const device = createFakeDevice();
 device.callLog.subscribe(({ calls }) => {
   const call = calls.at(-1);
   if (call?.kind === 'signInCode') Alert.alert('SMS received (simulated)', call.text);
+  if (call?.kind === 'mailCode') Alert.alert('Mail received (simulated)', call.text);
   if (call?.kind === 'notification') Alert.alert(call.title, call.text);
 });
 

@@ -13,6 +13,7 @@ from tests.support.api import Api, SignedInDevice
 from tests.support.catalogue import Catalogue, push_catalogue
 from tests.support.database import create_temporary_database
 from tests.support.process import ServerProcess, start_server_process
+from tests.support.smtp import SmtpServer, start_smtp_server
 
 
 @pytest.fixture(scope="session")
@@ -84,4 +85,10 @@ def catalogue(owner: SignedInDevice) -> Catalogue:
 @pytest.fixture(scope="module")
 def server_process(settings: Settings) -> Iterator[ServerProcess]:
     with start_server_process(settings) as server:
+        yield server
+
+
+@pytest.fixture
+def smtp_server() -> Iterator[SmtpServer]:
+    with start_smtp_server() as server:
         yield server

@@ -34,6 +34,12 @@ async def upload_file(
     return FileUploadResponse(file_id=file_id)
 
 
+@router.get("")
+async def list_file_ids(caller: CallerDependency, resources: ResourcesDependency) -> list[FileId]:
+    directory = get_file_directory(resources.settings, caller.shop_id)
+    return [path.name for path in await asyncio.to_thread(store.list_files, directory)]
+
+
 @router.get(
     "/{fileId}",
     response_class=Response,

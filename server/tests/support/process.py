@@ -1,4 +1,4 @@
-"""A development server in its own process."""
+"""A server in its own process."""
 
 import os
 import socket
@@ -6,9 +6,10 @@ import subprocess
 import sys
 import time
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from typing import IO
 
 import httpx2
 
@@ -45,18 +46,35 @@ def is_healthy(client: httpx2.Client) -> bool:
         return False
 
 
-@contextmanager
-def start_server_process(settings: Settings) -> Iterator[ServerProcess]:
-    """Start a server that accepts the tokens of any other server with the same `settings`."""
-    port = find_free_port()
-    environment = os.environ | {
+def build_environment(settings: Settings) -> dict[str, str]:
+    return {
         "DATABASE_URL": settings.database_url,
         "STORAGE_DIRECTORY": str(settings.storage_directory),
         "TOKEN_SECRET": settings.token_secret.get_secret_value(),
     }
-    command = [sys.executable, "-m", "dev", "--port", str(port)]
+
+
+def start_server_process(
+    settings: Settings, port: int | None = None
+) -> AbstractContextManager[ServerProcess]:
+    """Start a server that accepts the tokens of any other server with the same `settings`."""
+    return run_server([sys.executable, "-m", "dev"], build_environment(settings), port=port)
+
+
+@contextmanager
+def run_server(
+    command: list[str | Path],
+    environment: dict[str, str],
+    *,
+    port: int | None = None,
+    cwd: Path = SERVER_DIRECTORY,
+    stderr: IO | None = None,
+) -> Iterator[ServerProcess]:
+    port = port or find_free_port()
     with (
-        subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) as process,
+        subprocess.Popen(
+            [*command, "--port", str(port)], cwd=cwd, env=os.environ | environment, stderr=stderr
+        ) as process,
         httpx2.Client(
             base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False
         ) as client,
