@@ -3,7 +3,7 @@ import { defineMessages } from '~/shared/i18n/core';
 export const messages = defineMessages({
   en: {
     title: 'Bills',
-    search: 'Search bill number or customer',
+    search: 'Bill number or customer',
     status: 'Payment status',
     anyStatus: 'Any status',
     dayTitle: { one: '{{date}} · 1 bill', other: '{{date}} · {{count}} bills' },
