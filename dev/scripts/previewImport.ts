@@ -35,6 +35,7 @@ async function printPreview(kind: string | undefined, path: string | undefined):
     ignoredColumns: listIgnoredHeaders(table),
   };
   console.log(JSON.stringify(preview, null, 2));
+  if (preview.rows.length === 0) throw new Error('No row can be imported; see `problems`');
 }
 
 printPreview(process.argv[2], process.argv[3]).catch((error: Error) => {

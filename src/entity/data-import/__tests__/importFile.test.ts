@@ -152,6 +152,10 @@ describe('customers', () => {
     expect(listCodes(rows)).toEqual([['shiftedCells'], []]);
   });
 
+  test('skips a row of dashes', async () => {
+    expect(await previewText('customers', 'Name,Due\n=====,-----\nAsha,100')).toHaveLength(1);
+  });
+
   test('names the first row of a duplicate', async () => {
     const rows = await previewText('customers', 'Name,Due\nAsha,100\nAsha,200');
 

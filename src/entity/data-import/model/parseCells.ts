@@ -26,9 +26,9 @@ export function isScientificNotation(text: string): boolean {
   return /^\d([.,]\d+)?e\+\d+$/i.test(text);
 }
 
-/** Removes the `.0` that some programs append to a whole number, such as a phone or HSN. */
-export function removeZeroFraction(text: string): string {
-  return text.replace(/^(\d+)\.00?$/, '$1');
+/** Removes the commas and `.00` of a number format from a code, such as a phone or HSN. */
+export function removeNumberFormat(text: string): string {
+  return /^[\d,]+(\.00?)?$/.test(text) ? text.replace(/,|\.0+$/g, '') : text;
 }
 
 export function parseUnit(text: string): Unit | null {

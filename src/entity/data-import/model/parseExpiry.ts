@@ -1,9 +1,12 @@
 import { isExists } from 'date-fns/isExists';
 
 import { createFormatter, LANGUAGES } from '~/shared/i18n/core';
-import { getMonthRange, normalizeDigits, type CalendarDate } from '~/shared/lib';
+import { addCalendarDays, getMonthRange, normalizeDigits, type CalendarDate } from '~/shared/lib';
 
 const TIME_SUFFIX = /[ T]\d{1,2}:\d{2}.*$/;
+/** Excel's day numbers from 2017 to 2036, which a date cell shows once it loses its format. */
+const SERIAL_DATE = /^4[3-9]\d{3}$/;
+const SERIAL_DATE_EPOCH = '1899-12-30';
 const MONTH_KEYS = Array.from(
   { length: 12 },
   (_, index) => `2000-${String(index + 1).padStart(2, '0')}`
@@ -38,6 +41,7 @@ function orderParts(parts: string[]): string[] {
 
 /** Parses a date or a month, which expires on its last day. Returns null for any other `text`. */
 export function parseExpiry(text: string): CalendarDate | null {
+  if (SERIAL_DATE.test(text)) return addCalendarDays(SERIAL_DATE_EPOCH, Number(text));
   const parts = splitDate(text);
   const [yearText = '', monthText = '', dayText] = orderParts(parts);
   if (parts.length > 3 || !/^(20)?\d{2}$/.test(yearText)) return null;

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH, parseGstin, parsePhone } from '~/shared/lib';
 
-import { isScientificNotation, parseBalance, removeZeroFraction } from './parseCells';
+import { isScientificNotation, parseBalance, removeNumberFormat } from './parseCells';
 import type { RowReader } from './RowReader';
 
 export type CustomerRow = ReturnType<typeof readCustomerRow>;
@@ -13,7 +13,7 @@ export function readCustomerRow(reader: RowReader) {
   const gstin = reader.readValue('gstin', parseGstin, 'invalidGstin');
   return {
     name: reader.readText('name') ?? '',
-    phone: reader.readValue('phone', (text) => parsePhone(removeZeroFraction(text)), phoneCode),
+    phone: reader.readValue('phone', (text) => parsePhone(removeNumberFormat(text)), phoneCode),
     village: reader.readText('village'),
     openingBalancePaise: reader.readValue('balance', parseBalance, 'invalidAmount') ?? 0,
     gstin,

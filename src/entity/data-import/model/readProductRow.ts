@@ -8,7 +8,7 @@ import {
   parseGstRate,
   parseStockQuantity,
   parseUnit,
-  removeZeroFraction,
+  removeNumberFormat,
 } from './parseCells';
 import { getDateOrder, parseExpiry } from './parseExpiry';
 import type { RowReader } from './RowReader';
@@ -50,7 +50,7 @@ export function readProductRow(reader: RowReader, hasMonthFirstDate: boolean) {
     categoryKind,
     categoryName: categoryKind ? null : categoryText,
     unit,
-    hsn: reader.readValue('hsn', (text) => parseHsn(removeZeroFraction(text)), 'invalidHsn'),
+    hsn: reader.readValue('hsn', (text) => parseHsn(removeNumberFormat(text)), 'invalidHsn'),
     gstRate,
     salePricePaise: readAmount('price') ?? 0,
     lowStockLevelMilli: readQuantity('lowStockLevel'),
