@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useImageDownload } from '~/entity/branding';
 import { useShopStore } from '~/shared/storage';
 import { FirstDownloadView } from '~/view/first-download';
 import { useStockAlerts } from '~/widget/stock-alerts';
@@ -9,6 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function ShopStack() {
   useStockAlerts();
+  useImageDownload();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -1,0 +1,19 @@
+import { readFileSync } from 'node:fs';
+
+import type { FileUploadResponse } from '~/shared/api';
+
+import type { ShopClient } from '../../dev/api/ShopClient';
+
+export const LOGO_PATH = 'assets/icon.png';
+
+/** Uploads the file at `path` and makes it the shop's logo, as the owner's other phone would. */
+export async function saveLogo(owner: ShopClient, path = LOGO_PATH) {
+  const { data } = await owner.http.postForm<FileUploadResponse>('/files', {
+    file: new Blob([readFileSync(path)]),
+  });
+  const [storedShop] = await owner.pullRecords('shop');
+  if (!storedShop) throw new Error(`Shop ${owner.session.shopId} has no shop record`);
+  const shop = { ...storedShop, logoFileId: data.fileId };
+  await owner.saveRecords([shop]);
+  return shop;
+}

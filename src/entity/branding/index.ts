@@ -1,0 +1,2 @@
+export { uploadImage } from './api/uploadImage';
+export { useImageDownload } from './ui/useImageDownload';

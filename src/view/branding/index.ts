@@ -1,0 +1,1 @@
+export { BrandingView } from './ui/BrandingView';
