@@ -160,6 +160,19 @@ test('a slow report can be cancelled and started again', async ({ app, page, sho
   await expect(getSummary(page)).toContainText('₹800');
 });
 
+test('a failed read shows an error, and a retry recovers', async ({ app, page, shops, device }) => {
+  const { owner } = await shops.createStockedShop();
+  await device.setState({ storageFault: 'read', storageKeyPattern: 'monthlyBatch' });
+  await app.openSignedIn(owner, '/reports/stock-register');
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await expect(retryButton).toBeVisible();
+
+  await device.setState({ storageFault: null });
+  await retryButton.click();
+
+  await expect(getSummary(page)).toContainText('₹800');
+});
+
 test("staff see a customer's purchase history, and no other report", async ({
   app,
   page,

@@ -32,6 +32,7 @@ import {
 import { filterRecordsByType, type ShopStore } from '~/shared/storage/core';
 
 import { generateShop } from '../../dev/demo/generateShop';
+import { buildShop } from '../../dev/factories';
 import { createMemoryKeyValueStore } from '../../dev/fakes/createMemoryKeyValueStore';
 
 const TODAY = '2027-05-20';
@@ -51,6 +52,7 @@ async function openGeneratedShop(seed: number, billCount: number, isReversed: bo
   const owner = { memberId: createId(), deviceLetter: 'O' };
   const records = generateShop({
     seed,
+    shop: buildShop({ isRoundOffEnabled: seed % 2 === 0 }),
     billCount,
     paymentCount: billCount * 0.8,
     customerCount: 40,

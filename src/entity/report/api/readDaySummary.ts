@@ -1,3 +1,4 @@
+import { findMember } from '~/entity/member/core';
 import type { Member } from '~/shared/api';
 import { groupItems, type CalendarDate } from '~/shared/lib';
 import { readHistoryDay, type ImmutableRecord, type ShopStore } from '~/shared/storage/core';
@@ -26,7 +27,7 @@ export async function readDaySummary(store: ShopStore, date: CalendarDate): Prom
   const members = Array.from(groupItems(records, ({ authorId }) => authorId))
     .map(([memberId, memberRecords]) => ({
       memberId,
-      member: store.state.members.find(({ id }) => id === memberId),
+      member: findMember(store, memberId),
       ...computeCounterTotals(memberRecords),
     }))
     .sort((left, right) => right.drawerPaise - left.drawerPaise);

@@ -2,10 +2,13 @@ import { View } from 'react-native';
 
 import { STOCK_QUANTITY_FIELDS, type StockQuantities } from '~/entity/report';
 import { useTranslation } from '~/shared/i18n';
-import { formatMoney, formatQuantity } from '~/shared/lib';
+import { formatMoney, formatQuantity, splitIntoBatches } from '~/shared/lib';
 import { Text, type ColorName } from '~/shared/ui';
 
 import { messages } from '../../locales';
+
+/** With large text the six quantities wrap into two rows of three. */
+const FIELD_GROUPS = splitIntoBatches(STOCK_QUANTITY_FIELDS, 3);
 
 interface QuantityGridProps {
   title: string;
@@ -33,14 +36,20 @@ export function QuantityGrid({ title, subtitle, row }: QuantityGridProps) {
         {row.valuePaise !== null && <Text variant="bodyStrong">{formatMoney(row.valuePaise)}</Text>}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-1 rounded-xl bg-surface px-2 py-1.5">
-        {STOCK_QUANTITY_FIELDS.map((field) => (
-          <View key={field} className="grow items-center">
-            <Text color="secondary" variant="caption" style={{ fontSize: 12 }}>
-              {t(field)}
-            </Text>
-            <Text variant="captionStrong" color={getColor(row[field], field === 'closingMilli')}>
-              {formatQuantity(row[field])}
-            </Text>
+        {FIELD_GROUPS.map((fields, index) => (
+          <View key={index} className="grow flex-row gap-x-1">
+            {fields.map((field) => (
+              <View key={field} className="grow items-center">
+                <Text color="secondary" variant="caption" style={{ fontSize: 12 }}>
+                  {t(field)}
+                </Text>
+                <Text
+                  variant="captionStrong"
+                  color={getColor(row[field], field === 'closingMilli')}>
+                  {formatQuantity(row[field])}
+                </Text>
+              </View>
+            ))}
           </View>
         ))}
       </View>
