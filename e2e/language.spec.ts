@@ -74,10 +74,13 @@ test('acceptance 10: after a change to Marathi, all screens and the reminder are
     `${productPath}/add-stock`,
     `/batches/${batch.id}`,
     '/categories',
+    '/import?kind=products',
     ...['dues', 'day-summary', 'purchases', 'stock-register', 'expiry', 'margin', 'gst-return'].map(
       (name) => `/reports/${name}`
     ),
-    ...['shop', 'printing', 'export-bills'].map((name) => `/settings/${name}`),
+    ...['shop', 'printing', 'branding', 'staff', 'devices', 'sync', 'backup', 'export-bills'].map(
+      (name) => `/settings/${name}`
+    ),
   ]) {
     await page.goto(path);
     await expectMarathiScreen(page, path);

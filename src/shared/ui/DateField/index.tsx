@@ -6,7 +6,7 @@ import { DatePicker, type DatePickerProps } from '../DatePicker';
 import type { FieldProps } from '../Field';
 import { PickerField } from '../Field/PickerField';
 
-export interface DateFieldProps extends FieldProps, Omit<DatePickerProps, 'isOpen' | 'onClose'> {
+interface DateFieldProps extends FieldProps, Omit<DatePickerProps, 'isOpen' | 'onClose'> {
   placeholder?: string;
 }
 

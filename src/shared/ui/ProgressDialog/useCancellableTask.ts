@@ -8,7 +8,7 @@ interface RunningTask extends Progress {
   controller: AbortController;
 }
 
-export interface TaskContext {
+interface TaskContext {
   signal: AbortSignal;
   onProgress: (completedCount: number, totalCount: number) => void;
 }

@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { List, type ListProps } from '../List';
 import { SectionHeader } from '../SectionHeader';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   key: string;
   title: string;
   trailing?: ReactNode;

@@ -6,7 +6,6 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 
-import { DateField, type DateFieldProps } from '../DateField';
 import { SelectField, type SelectFieldProps } from '../SelectField';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { TextField, type TextFieldProps } from '../TextField';
@@ -57,22 +56,6 @@ export function FormSelectField<Input extends FieldValues, Output, Name extends 
         field.onChange(value);
         onChange?.(value);
       }}
-    />
-  );
-}
-
-export function FormDateField<Input extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<DateFieldProps, Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateField
-      {...props}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
     />
   );
 }

@@ -3,7 +3,6 @@ import { defineMessages } from '~/shared/i18n/core';
 export const messages = defineMessages({
   en: {
     title: 'Settings',
-    member: '{{role}} · {{phone}}',
     phoneSection: 'This phone',
     shopSection: 'Shop',
     recordsSection: 'Your records',
@@ -36,7 +35,6 @@ export const messages = defineMessages({
   },
   mr: {
     title: 'सेटिंग्ज',
-    member: '{{role}} · {{phone}}',
     phoneSection: 'हा फोन',
     shopSection: 'दुकान',
     recordsSection: 'तुमच्या नोंदी',
@@ -69,7 +67,6 @@ export const messages = defineMessages({
   },
   hi: {
     title: 'सेटिंग',
-    member: '{{role}} · {{phone}}',
     phoneSection: 'यह फ़ोन',
     shopSection: 'दुकान',
     recordsSection: 'आपका हिसाब',
