@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -42,7 +42,7 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
 
 /** Returns `endDate` minus `startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function getMonthRange(date: CalendarDate): DateRange {
@@ -57,6 +57,10 @@ export function getFinancialYearRange(date: CalendarDate): DateRange {
   const year = Number(date.slice(0, 4));
   const startYear = date >= `${year}-04-01` ? year : year - 1;
   return { startDate: `${startYear}-04-01`, endDate: `${startYear + 1}-03-31` };
+}
+
+export function getLaterDate(left: CalendarDate, right: CalendarDate): CalendarDate {
+  return left > right ? left : right;
 }
 
 export function isDateInRange(date: CalendarDate, range: DateRange): boolean {

@@ -1,9 +1,17 @@
 import {
   buildBillWithTotal,
   buildInitialPayment,
+  buildPayment,
   createTestAccount,
 } from '../../../../dev/factories';
-import { cancelBill, getOutstanding, readRefundablePaise, saveRefund, voidPayment } from '../core';
+import {
+  buildTimeline,
+  cancelBill,
+  getOutstanding,
+  readRefundablePaise,
+  saveRefund,
+  voidPayment,
+} from '../core';
 
 test('cancelling a paid bill leaves its payment unallocated', async () => {
   const { store, customerId, firstBill, addPayment } = await createTestAccount();
@@ -61,6 +69,33 @@ test('a cancelled walk-in bill is refundable up to what was paid', async () => {
   await saveRefund(store, source, { amountPaise: 40_00, mode: 'cash' });
 
   expect(await readRefundablePaise(store, source)).toBe(500_00);
+});
+
+describe('a correction of an entry from a clock that ran ahead', () => {
+  async function listBalances({ readAccount }: Awaited<ReturnType<typeof createTestAccount>>) {
+    return buildTimeline(await readAccount()).map(({ balancePaise }) => balancePaise);
+  }
+
+  test('follows the cancelled bill in the timeline', async () => {
+    const shop = await createTestAccount();
+    const bill = buildBillWithTotal(shop, 900_00, { date: '2030-01-01', sequence: 3 });
+    await shop.store.save(() => [bill]);
+
+    await cancelBill(shop.store, bill, 'Wrong date');
+
+    expect(await listBalances(shop)).toEqual([500_00, 800_00, 1700_00, 800_00]);
+  });
+
+  test('follows the voided payment in the timeline', async () => {
+    const shop = await createTestAccount();
+    const { store, customerId } = shop;
+    const payment = buildPayment({ customerId, amountPaise: 100_00, date: '2030-01-01' });
+    await store.save(() => [payment]);
+
+    await voidPayment(store, { ...payment, customerId }, 'Wrong date');
+
+    expect(await listBalances(shop)).toEqual([500_00, 800_00, 700_00, 800_00]);
+  });
 });
 
 test('staff cannot make a correction', async () => {

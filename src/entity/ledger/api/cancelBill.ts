@@ -1,5 +1,5 @@
 import type { BillRecord } from '~/shared/api';
-import { assertOwner, createId } from '~/shared/lib';
+import { assertOwner, createId, getLaterDate } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
 import { readIsRevoked } from './readIsRevoked';
@@ -14,8 +14,7 @@ export async function cancelBill(
   await store.save(async () => {
     if (await readIsRevoked(store, bill)) return [];
     const target = { billId: bill.id, billDate: bill.date, customerId: bill.customerId };
-    return [
-      { type: 'billCancellation', id: createId(), date: store.getToday(), reason, ...target },
-    ];
+    const date = getLaterDate(store.getToday(), bill.date);
+    return [{ type: 'billCancellation', id: createId(), date, reason, ...target }];
   });
 }

@@ -1,5 +1,5 @@
 import type { PaymentRecord } from '~/shared/api';
-import { assertOwner, createId } from '~/shared/lib';
+import { assertOwner, createId, getLaterDate } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
 import { readIsRevoked } from './readIsRevoked';
@@ -15,6 +15,7 @@ export async function voidPayment(
     if (await readIsRevoked(store, payment)) return [];
     const { id: paymentId, date: paymentDate, customerId } = payment;
     const target = { paymentId, paymentDate, customerId };
-    return [{ type: 'paymentVoid', id: createId(), date: store.getToday(), reason, ...target }];
+    const date = getLaterDate(store.getToday(), paymentDate);
+    return [{ type: 'paymentVoid', id: createId(), date, reason, ...target }];
   });
 }

@@ -17,6 +17,7 @@ export class LedgerReplay {
   readonly revokedIds = new Set<string>();
   private readonly entriesByBillId: Map<string | null, LedgerEntry[]>;
   private readonly billIds: Set<string>;
+  private readonly refundIds = new Set<string>();
   private itemCount = 0;
 
   constructor(entries: readonly LedgerEntry[]) {
@@ -50,15 +51,14 @@ export class LedgerReplay {
         break;
       case 'refund':
         this.addDebit(entry);
-        for (const { id } of [...this.allocator.credits.openItems]) {
-          this.allocator.allocate(id, entry.id);
-        }
+        this.refundIds.add(entry.id);
+        this.allocateToRefund(entry.id);
         break;
       case 'paymentVoid':
         this.revokeItem(entry.paymentId);
         break;
       case 'billCancellation':
-        // Allocates nothing: the freed money shows as unallocated until the next entry.
+        // Pays no other bill: the freed money shows as unallocated until the next entry.
         this.cancelBill(entry.billId);
         return;
     }
@@ -78,6 +78,14 @@ export class LedgerReplay {
     this.revokeItem(billId);
     for (const entry of this.entriesByBillId.get(billId) ?? []) {
       if (entry.type === 'salesReturn') this.revokeItem(entry.id);
+    }
+    // What was refunded for a return is no longer held, and must not be refundable again.
+    for (const refundId of this.refundIds) this.allocateToRefund(refundId);
+  }
+
+  private allocateToRefund(refundId: string): void {
+    for (const { id } of [...this.allocator.credits.openItems]) {
+      this.allocator.allocate(id, refundId);
     }
   }
 

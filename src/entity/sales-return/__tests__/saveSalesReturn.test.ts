@@ -1,5 +1,5 @@
 import { readBill } from '~/entity/bill/core';
-import { getOutstanding } from '~/entity/ledger/core';
+import { cancelBill, getOutstanding, readRefundablePaise } from '~/entity/ledger/core';
 import { getBatchStock } from '~/entity/product/core';
 import type { PaymentMode } from '~/shared/api';
 import type { RecordInput } from '~/shared/storage/core';
@@ -73,11 +73,60 @@ describe('saveSalesReturn', () => {
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
   });
 
+  test('never dates a credit note before its bill', async () => {
+    const { store, bill, pullRecords } = await setUpShop();
+    const futureBill = { ...bill, date: '2030-01-01' };
+    await pullRecords([futureBill]);
+
+    await saveSalesReturn(store, {
+      billKey: futureBill,
+      quantitiesMilli: [1000],
+      refundMode: null,
+    });
+
+    expect((await readBill(store, futureBill))?.returns).toMatchObject([{ date: '2030-01-01' }]);
+  });
+
   test('rejects a return on a cancelled bill', async () => {
     const { bill, pullRecords, returnQuantity } = await setUpShop();
     await pullRecords([bill, buildBillCancellation(bill)]);
 
     await expect(returnQuantity(1000)).rejects.toThrow('is cancelled');
+  });
+});
+
+describe('refunds never exceed the payments', () => {
+  test.each([
+    ['a walk-in', false],
+    ['a customer', true],
+  ])('after a refunded return and a cancellation of %s bill', async (_name, hasCustomer) => {
+    const { store, shop, customer, product, batch, pullRecords } = await setUpShop();
+    const lines = [{ product, batch, quantityMilli: 10_000 }];
+    const bill = buildBill({ shop, customer: hasCustomer ? customer : undefined, lines });
+    await pullRecords([bill, buildInitialPayment(bill)]);
+    await saveSalesReturn(store, { billKey: bill, quantitiesMilli: [3000], refundMode: 'cash' });
+
+    await cancelBill(store, bill, 'Wrong product');
+
+    expect(await readRefundablePaise(store, { customerId: bill.customerId, bill })).toBe(
+      118_000 - 35_400
+    );
+  });
+
+  test('on a bill that was rounded down and has a free line', async () => {
+    const { store, shop, product, batch, pullRecords } = await setUpShop();
+    const bill = buildBill({
+      shop: { ...shop, isRoundOffEnabled: true },
+      lines: [
+        { product: { ...product, isTaxInclusive: true }, batch, ratePaise: 266_50 },
+        { product, batch, ratePaise: 0 },
+      ],
+    });
+    await pullRecords([bill, buildInitialPayment(bill)]);
+
+    await saveSalesReturn(store, { billKey: bill, quantitiesMilli: [1000, 0], refundMode: 'cash' });
+
+    expect((await readBill(store, bill))?.refunds).toMatchObject([{ amountPaise: 266_00 }]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { formatCreditNoteNumber, readBill, type BillKey } from '~/entity/bill/core';
 import type { PaymentMode } from '~/shared/api';
-import { createId } from '~/shared/lib';
+import { createId, getLaterDate } from '~/shared/lib';
 import type { RecordInput, ShopStore } from '~/shared/storage/core';
 
 import { deriveRefundId } from '../model/deriveRefundId';
@@ -28,7 +28,7 @@ async function createReturnRecords(
   const sequence = store.getNextSequence('salesReturn');
   const totals = prorateReturn(bill, returns, quantitiesMilli);
   const commonFields = {
-    date: store.getToday(),
+    date: getLaterDate(store.getToday(), bill.date),
     billId: bill.id,
     billDate: bill.date,
     customerId: bill.customerId,
