@@ -8,9 +8,9 @@ export const LOGO_PATH = 'assets/icon.png';
 
 /** Uploads the file at `path` and makes it the shop's logo, as the owner's other phone would. */
 export async function saveLogo(owner: ShopClient, path = LOGO_PATH) {
-  const { data } = await owner.http.postForm<FileUploadResponse>('/files', {
-    file: new Blob([readFileSync(path)]),
-  });
+  const body = new FormData();
+  body.append('file', new Blob([readFileSync(path)]));
+  const { data } = await owner.http.post<FileUploadResponse>('/files', body);
   const [storedShop] = await owner.pullRecords('shop');
   if (!storedShop) throw new Error(`Shop ${owner.session.shopId} has no shop record`);
   const shop = { ...storedShop, logoFileId: data.fileId };

@@ -1,10 +1,18 @@
 from typing import Annotated
 
-from pydantic import EmailStr, Field
+from pydantic import AfterValidator, EmailStr, Field
 
 from sugi.schemas import OtpCode, Schema
 
-MailAddress = Annotated[EmailStr, Field(max_length=254)]
+
+def require_ascii(address: str) -> str:
+    """Other addresses need the SMTPUTF8 extension on every mail server along the way."""
+    if not address.isascii():
+        raise ValueError("the address has characters outside ASCII")
+    return address
+
+
+MailAddress = Annotated[EmailStr, Field(max_length=254), AfterValidator(require_ascii)]
 
 
 class MailCodeRequest(Schema):

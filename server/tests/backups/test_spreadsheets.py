@@ -42,6 +42,13 @@ def test_balances_are_in_rupees_and_units(owner, catalogue, back_up):
     assert read_values(path, "stock.xlsx", Column.STOCK) == [4]
 
 
+def test_a_product_without_a_batch_is_listed(owner, back_up):
+    category = records.build_category(owner)
+    owner.push_records(category, records.build_product(owner, category))
+
+    assert read_values(back_up(), "products.xlsx", Column.RATE) == [100]
+
+
 def test_each_transaction_type_has_its_amount(owner, back_up):
     owner.push_records(*build_records_by_type(owner).values())
 

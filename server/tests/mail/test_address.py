@@ -101,6 +101,11 @@ def test_a_malformed_address_is_refused(owner, address):
     assert get_error(send_code_request(owner, address)) == (422, "invalid_request")
 
 
+@pytest.mark.parametrize("address", ["पाटील@example.com", "patil@उदाहरण.example.com"])
+def test_an_address_that_is_not_ascii_is_refused(smtp_owner, address):
+    assert get_error(send_code_request(smtp_owner, address)) == (422, "invalid_request")
+
+
 def test_staff_are_refused(staff):
     responses = [
         send_code_request(staff, generate_address()),

@@ -37,10 +37,14 @@ class SmtpServer:
 
 
 @contextmanager
-def start_smtp_server() -> Iterator[SmtpServer]:
+def start_smtp_server(**smtp_options: object) -> Iterator[SmtpServer]:
     server = SmtpServer()
     controller = Controller(
-        server, hostname="127.0.0.1", port=server.port, ready_timeout=TIMEOUT_SECONDS
+        server,
+        hostname="127.0.0.1",
+        port=server.port,
+        ready_timeout=TIMEOUT_SECONDS,
+        **smtp_options,
     )
     controller.start()
     try:

@@ -1,4 +1,4 @@
-"""Spreadsheets of balances: dues by customer and stock by batch."""
+"""Spreadsheets of the catalogue: customers with their dues, batches with their stock, products."""
 
 from collections.abc import Iterator
 
@@ -36,9 +36,18 @@ def generate_stock_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Row]:
                 Column.EXPIRY: convert_to_date(batch.expiry_date),
                 Column.STOCK: quantity_milli / 1000,
                 Column.UNIT: product.unit,
-                Column.RATE: convert_to_rupees(product.sale_price_paise),
                 Column.COST: convert_to_rupees(batch.cost_paise),
                 Column.MRP: convert_to_rupees(batch.mrp_paise),
+            }
+
+
+def generate_product_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Row]:
+    for product in sorted(lookups.products.values(), key=lambda product: product.name):
+        if not product.is_deleted:
+            yield {
+                Column.PRODUCT: product.name,
+                Column.RATE: convert_to_rupees(product.sale_price_paise),
+                Column.UNIT: product.unit,
                 Column.HSN: product.hsn,
                 Column.GST_RATE: product.gst_rate,
             }

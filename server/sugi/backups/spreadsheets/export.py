@@ -10,6 +10,7 @@ from sugi.backups.spreadsheets.workbook import write_workbook
 
 ROW_GENERATORS = {
     "customers.xlsx": catalogue_tables.generate_customer_rows,
+    "products.xlsx": catalogue_tables.generate_product_rows,
     "stock.xlsx": catalogue_tables.generate_stock_rows,
     "bills.xlsx": history_tables.generate_bill_rows,
     "bill-items.xlsx": history_tables.generate_bill_line_rows,
