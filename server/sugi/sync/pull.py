@@ -12,8 +12,9 @@ from sugi.records.sums import OUTSTANDING, STOCK
 from sugi.sync.schemas import OutstandingSum, PullResponse, StockSum
 
 MAX_PAGE_RECORD_COUNT = 1000
-# A page ends with the record that reaches this size, so that 200-line bills cannot make it huge.
-PAGE_BYTE_THRESHOLD = 4 * 1024 * 1024
+# A page ends with the record that reaches this size. That is about 220 KB compressed, which a 2G
+# connection downloads within the app's timeout.
+PAGE_BYTE_THRESHOLD = 1536 * 1024
 
 SELECT_PAGE = text("""
     SELECT body, change_number, byte_count FROM (

@@ -22,7 +22,7 @@ export interface SyncStatus {
   lastSyncAt: number | null;
   /** From 0 to 1 during a pull of several pages. */
   downloadProgress: number | null;
-  /** The device's clock minus the server's, at the last response. */
+  /** The device's clock minus the server's. Before a response: minus `lastSyncAt`, if negative. */
   clockOffsetMilliseconds: number;
 }
 
@@ -61,9 +61,10 @@ export class SyncScheduler {
 
   async start(): Promise<void> {
     const { store, services } = this.options;
-    this.status.setState({
-      lastSyncAt: await store.localValues.read<number>(LAST_SYNC_VALUE_NAME),
-    });
+    const lastSyncAt = await store.localValues.read<number>(LAST_SYNC_VALUE_NAME);
+    // A phone whose battery ran out can restart with its clock years behind, and without a signal.
+    const clockOffsetMilliseconds = Math.min(store.clock.now() - (lastSyncAt ?? 0), 0);
+    this.status.setState({ lastSyncAt, clockOffsetMilliseconds });
     this.unsubscribeFunctions = [
       store.subscribe((event) => event === 'saved' && this.handleSave()),
       services.connectivity.subscribe(this.handleConnectivity),

@@ -3,8 +3,8 @@ import type { ApiClient, RejectionCode, Session, SyncRecord } from '~/shared/api
 import { requestPush } from './syncRequests';
 
 const MAX_PUSH_RECORD_COUNT = 500;
-/** In characters of JSON. Well under the server's 2 MB, so that a slow connection finishes. */
-const MAX_PUSH_LENGTH = 300_000;
+/** In characters of JSON. A request is not compressed, and must not time out at 12 kbit/s. */
+const MAX_PUSH_LENGTH = 100_000;
 
 export interface PushResult {
   storedRecords: SyncRecord[];

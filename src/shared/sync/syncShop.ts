@@ -17,7 +17,7 @@ export async function syncShop(
     await pushOutbox(store, client);
     const outcome = await pullChanges(store, client, onPage);
     if (outcome.isComplete) return;
-    await uploadStoredRecords(store, client);
+    await uploadStoredRecords(store, client, outcome.newSyncEpoch);
     await store.applyPull([], { cursor: 0, syncEpoch: outcome.newSyncEpoch });
   }
 }

@@ -87,10 +87,14 @@ export class AuthController {
     try {
       shop?.scheduler.stop();
       await shop?.store.close();
-      if (shop && reason !== 'sessionExpired') {
-        await clearShopData(this.services.keyValueStore, shop.store.session.shopId);
+      try {
+        if (shop && reason !== 'sessionExpired') {
+          await clearShopData(this.services.keyValueStore, shop.store.session.shopId);
+        }
+      } finally {
+        // `clearShopData` fails on a full disk, and the session must end all the same.
+        await removeCredentials(this.services);
       }
-      await removeCredentials(this.services);
       this.setState({
         status: 'signedOut',
         reason,

@@ -31,6 +31,19 @@ describe('save', () => {
     expect(testShop.disk.entries.size).toBe(keyCount + 1);
   });
 
+  test.each([
+    ['an unpaired high surrogate', 'Patil \ud83c', 'Patil \ufffd'],
+    ['an unpaired low surrogate', '\udf3e Patil', '\ufffd Patil'],
+    ['NUL', 'Patil\0', 'Patil\ufffd'],
+    ['a surrogate pair', 'Patil 🌾', 'Patil 🌾'],
+  ])('stores text with %s in a form that the server accepts', async (_name, name, expectedName) => {
+    const { store } = await createTestShop();
+
+    const records = await store.save(() => [buildCustomer({ name })]);
+
+    expect(records).toMatchObject([{ name: expectedName }]);
+  });
+
   test('survives a restart', async () => {
     const testShop = await createTestShop();
     const [bill] = await saveBill(testShop);

@@ -1,4 +1,7 @@
-import { createId } from '~/shared/lib';
+import { AxiosError } from 'axios';
+
+import { getOutstanding } from '~/entity/ledger/core';
+import { addCalendarDays, createId } from '~/shared/lib';
 
 import { buildCustomer, buildPayment } from '../../../../dev/factories';
 import { createHttpResponse } from '../../../../dev/server/createHttpResponse';
@@ -101,6 +104,51 @@ test('uploads what a restored server lost', async () => {
   await phone.sync(backend.adapter);
 
   expect((await createPhone(backend)).store.catalogue.customer.list()).toEqual([customer]);
+});
+
+test('empties a long outbox over a 12 kbit/s uplink', async () => {
+  const backend = new MemoryBackend();
+  const phone = await createPhone(backend);
+  await phone.store.save(() => Array.from({ length: 500 }, () => buildCustomer()));
+  const sendSlowly = async (config) => {
+    const uploadMilliseconds = (Buffer.byteLength(config.data ?? '') * 8) / 12;
+    if (uploadMilliseconds > config.timeout) throw new AxiosError('Timeout', 'ETIMEDOUT', config);
+    return backend.adapter(config);
+  };
+
+  await phone.sync(sendSlowly);
+
+  expect(phone.store.outbox.unsentCount).toBe(0);
+});
+
+test('resumes an interrupted upload to a restored server', async () => {
+  const backend = new MemoryBackend();
+  const phone = await createPhone(backend);
+  const restoreBackup = await backend.createBackup();
+  const [customer] = await phone.store.save(() => [buildCustomer()]);
+  for (let dayIndex = 0; dayIndex < 4; dayIndex += 1) {
+    const date = addCalendarDays('2026-05-01', dayIndex);
+    const fields = { customerId: customer.id, amountPaise: 100, date };
+    await phone.store.save(() => Array.from({ length: 500 }, () => buildPayment(fields)));
+  }
+  await phone.sync(backend.adapter);
+  await restoreBackup();
+
+  // Each connection fails after half of the 2,000 payments.
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex += 1) {
+    let recordCount = 0;
+    await phone.runWithFaults(() =>
+      phone.sync(async (config) => {
+        recordCount += config.data ? JSON.parse(config.data).records.length : 0;
+        if (recordCount > 1000) throw new AxiosError('Connection lost', 'ERR_NETWORK', config);
+        return backend.adapter(config);
+      })
+    );
+    await phone.restart();
+  }
+
+  const { store } = await createPhone(backend);
+  expect(getOutstanding(store, customer.id)).toBe(-2000 * 100);
 });
 
 test('leaves staff nothing failed when a restored server has their customer in a later version', async () => {

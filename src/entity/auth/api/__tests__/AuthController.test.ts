@@ -115,6 +115,18 @@ describe('sync', () => {
     expect(services.crashReporter.captureException).toHaveBeenCalledTimes(1);
   });
 
+  test('reports a clock that restarts before the last sync, without the server', async () => {
+    const { device, services, scheduler } = await startSession();
+    scheduler.stop();
+    device.sendRequest = failRequest;
+    const controller = new AuthController({ ...services, clock: { now: () => 0 } });
+
+    await controller.restoreSession();
+
+    const { status } = controller.state.getState().shop.scheduler;
+    expect(status.getState().clockOffsetMilliseconds).toBe(-Date.now());
+  });
+
   test('stores a renewed token', async () => {
     const { backend, device, services, scheduler } = await startSession();
     device.sendRequest = async (config) => {
@@ -153,6 +165,17 @@ describe('a removed member', () => {
       outbox: 1,
       data: 0,
     });
+  });
+
+  test('cannot open the shop again when a full disk prevents its removal', async () => {
+    const { backend, services, scheduler } = await startSession();
+    await backend.removeStaff();
+    services.keyValueStore.setItem = () => Promise.reject(new Error('Disk is full'));
+
+    await scheduler.syncNow();
+    await settleTasks();
+
+    expect(await loadCredentials(services)).toBeNull();
   });
 });
 
