@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 
+import { openBooks } from '~/entity/books/core';
 import { getOutstandingTotals } from '~/entity/ledger/core';
 import { getInventory } from '~/entity/product/core';
 import { LANGUAGES } from '~/shared/i18n/core';
 import { readSpreadsheet } from '~/shared/spreadsheet';
 
-import { buildCustomer, createTestShop } from '../../../../dev/factories';
+import { buildCustomer, buildSyncRecords, createTestShop } from '../../../../dev/factories';
+import { createMemoryKeyValueStore } from '../../../../dev/fakes/createMemoryKeyValueStore';
 import { createTemplate, findTable, IMPORT_FIELDS, previewImport, saveImport } from '../core';
 
 const readSample = (name) => readFileSync(`test/samples/${name}.csv`, 'utf8');
@@ -27,6 +29,26 @@ describe('products', () => {
       (await previewText('products', readSample(name))).map(({ values }) => values);
 
     expect(await readValues('products-shop')).toEqual(await readValues('products-clean'));
+  });
+
+  test.each([
+    ['the same file', 120, 120_000],
+    ['different quantities', 30, 150_000],
+  ])('two offline phones that import %s agree on the stock', async (_name, quantity, expected) => {
+    const { store: first, session, shop, category } = await createTestShop({ isEmpty: true });
+    const keyValueStore = createMemoryKeyValueStore();
+    const second = await openBooks({ keyValueStore, clock: first.clock, session });
+    await second.applyPull(buildSyncRecords(session, [shop, category]), {});
+    await importText('products', 'Name,Price,Quantity\nUrea,266.50,120', first);
+    await importText('products', `Name,Price,Quantity\nUrea,266.50,${quantity}`, second);
+    const records = [first, second].flatMap(({ outbox }) =>
+      outbox.listUnsentRecords().map(({ record }) => record)
+    );
+
+    for (const store of [first, second]) await store.applyPull(records, {});
+
+    const stocks = [first, second].map((store) => getInventory(store).products[0].stockMilli);
+    expect(stocks).toEqual([expected, expected]);
   });
 
   test('saves each product with its batch and opening stock', async () => {

@@ -46,10 +46,11 @@ export function createProductPlanner(store: ShopStore, language: Language) {
     const batches = listProductBatches(store, productId);
     if (row.quantityMilli === 0 || findBatch(batches, row)) return [];
     const date = store.getToday();
-    // Two phones that import the same file offline on one day make the same movement.
+    // Two phones that import the same file offline on one day make the same movement. Movements
+    // that differ need different ids, or each phone would keep its own version.
     const movementId = deriveId(
       productId,
-      `opening stock ${date} ${row.batchNumber} ${row.expiryDate}`
+      `opening stock ${date} ${row.batchNumber} ${row.expiryDate} ${row.quantityMilli}`
     );
     const receipt = { ...row, productId, date, supplier: null, invoiceNumber: null };
     return createReceiptRecords(receipt, batches, movementId);
