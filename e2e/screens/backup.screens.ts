@@ -22,7 +22,7 @@ export const screens: ScreenState[] = [
       await owner.http.post('/dev/backup');
       await confirmMailAddress(owner);
       await app.openSignedIn(owner, PATH);
-      await expect(page.getByText(app.getTranslator(messages)('addressHint'))).toBeVisible();
+      await expect(page.getByText(app.getTranslator(messages)('addressSet'))).toBeVisible();
     },
   },
   {

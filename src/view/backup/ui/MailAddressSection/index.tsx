@@ -45,8 +45,8 @@ export function MailAddressSection({ address, onChanged }: MailAddressSectionPro
       <SectionHeader title={t('mailSection')} />
       <ListRow
         leading={<IconTile icon="mail-outline" />}
-        title={address ?? t('addAddress')}
-        subtitle={t(address ? 'addressHint' : 'addAddressHint')}
+        title={t(address ? 'addressSet' : 'addAddress')}
+        subtitle={address ?? t('addAddressHint')}
         hasChevron={!address}
         onPress={() => setIsSheetOpen(true)}
         action={
