@@ -12,7 +12,7 @@ export class Database implements DatabaseReader {
   static async open(documents: DocumentStore, definitions: TableDefinition<unknown>[]) {
     const tables = new Map<TableDefinition<unknown>, Table<unknown>>();
     for (const definition of definitions) {
-      tables.set(definition, await Table.load(documents, `table/${definition.name}`));
+      tables.set(definition, await Table.load(documents, definition.name));
     }
     return new Database(documents, tables);
   }

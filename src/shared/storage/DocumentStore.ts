@@ -36,6 +36,11 @@ export class DocumentStore {
     });
   }
 
+  /** Returns the stored JSON of each of `names` that exists, for a caller that parses it later. */
+  readCommittedTexts(names: string[]): Promise<Map<string, string>> {
+    return this.storageMutex.runExclusive(() => readTexts(this.journal, names));
+  }
+
   /** Must not be called during `commit`; `ShopStore` serialises the two. */
   stage(name: string, document: unknown): void {
     this.stagedDocuments.set(name, document);

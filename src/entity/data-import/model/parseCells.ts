@@ -17,7 +17,7 @@ const NEGATIVE_AMOUNT_PATTERNS = [
 
 /** Returns a cell's text without spreadsheet escapes; a placeholder such as `-` or `N/A` is empty. */
 export function cleanCell(cell = ''): string {
-  const text = cell.replace(/^'|\p{Cc}/gu, '').replace(/^="(.*)"$/, '$1');
+  const text = cell.replace(/^'|[\u0000-\u001f]/g, '').replace(/^="(.*)"$/, '$1');
   return /^[-–—]*$/.test(text) || matchCellWord(text)?.key === 'blank' ? '' : text;
 }
 

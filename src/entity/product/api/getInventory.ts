@@ -1,11 +1,12 @@
 import memoizeOne from 'memoize-one';
 
-import type { CalendarDate } from '~/shared/lib';
+import type { ProductRecord } from '~/shared/api';
+import { getOrCreate } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
 import { createExpiryClassifier } from '../model/expiry';
 import { createProductStock, type ProductStock, type StockStatus } from '../model/ProductStock';
-import { saleCountTable, stockTable } from '../model/stockTables';
+import { stockTable } from '../model/stockTables';
 import { getBatchStock } from './getBatchStock';
 import { hasSales } from './hasSales';
 import { listProductBatches } from './listProductBatches';
@@ -21,19 +22,28 @@ export interface Inventory {
   statusCounts: Record<StockStatus, number>;
 }
 
-function computeInventory(store: ShopStore, today: CalendarDate): Inventory {
-  const classifyExpiry = createExpiryClassifier(today);
+interface InventoryCache {
+  stockByProductId: Map<string, ProductStock>;
+  /** The version of the stock table that the cache reflects. */
+  stockVersion: number;
+  inventory: Inventory | null;
+}
+
+function computeInventory(store: ShopStore, cache: InventoryCache): Inventory {
+  const classifyExpiry = createExpiryClassifier(store.getToday());
+  const computeProductStock = (product: ProductRecord) =>
+    createProductStock(
+      product,
+      listProductBatches(store, product.id).map((batch) => ({
+        batch,
+        stockMilli: getBatchStock(store, batch.id),
+        expiryState: classifyExpiry(batch.expiryDate),
+      }))
+    );
   const allProducts = listSortedProducts(store)
     .filter((product) => !product.isDeleted || hasSales(store, product.id))
     .map((product) =>
-      createProductStock(
-        product,
-        listProductBatches(store, product.id).map((batch) => ({
-          batch,
-          stockMilli: getBatchStock(store, batch.id),
-          expiryState: classifyExpiry(batch.expiryDate),
-        }))
-      )
+      getOrCreate(cache.stockByProductId, product.id, () => computeProductStock(product))
     );
   const products = allProducts.filter(({ isArchived }) => !isArchived);
   const countProducts = (name: StockStatus) => products.filter(({ status }) => status[name]).length;
@@ -50,20 +60,28 @@ function computeInventory(store: ShopStore, today: CalendarDate): Inventory {
   };
 }
 
-// `_tableRows` is only the cache key: a table's array is replaced when one of its rows changes.
-const getCachedInventory = memoizeOne(
-  (store: ShopStore, today: CalendarDate, ..._tableRows: unknown[]) =>
-    computeInventory(store, today)
-);
+// `_sources` is only the cache key: a table's array is replaced when one of its rows changes.
+const getCache = memoizeOne((store: ShopStore, ..._sources: unknown[]): InventoryCache => ({
+  stockByProductId: new Map(),
+  stockVersion: store.getTable(stockTable).version,
+  inventory: null,
+}));
 
-/** Returns the same object until a product, a batch, a stock quantity or the day changes. */
+/**
+ * Returns the same object until a product, a batch, a stock quantity or the day changes. A sale
+ * recomputes only its own products.
+ */
 export function getInventory(store: ShopStore): Inventory {
-  return getCachedInventory(
-    store,
-    store.getToday(),
-    store.catalogue.product.list(),
-    store.catalogue.batch.list(),
-    store.getTable(stockTable).list(),
-    store.getTable(saleCountTable).list()
-  );
+  const { product, batch } = store.catalogue;
+  const stock = store.getTable(stockTable);
+  const cache = getCache(store, store.getToday(), product.list(), batch.list());
+  if (cache.stockVersion !== stock.version) {
+    for (const batchId of stock.listChangedIds(cache.stockVersion)) {
+      const productId = batch.get(batchId)?.productId;
+      if (productId) cache.stockByProductId.delete(productId);
+    }
+    cache.stockVersion = stock.version;
+    cache.inventory = null;
+  }
+  return (cache.inventory ??= computeInventory(store, cache));
 }

@@ -1,6 +1,6 @@
 import type { CustomerBalance } from '~/entity/ledger/core';
 import type { CustomerRecord } from '~/shared/api';
-import { groupItems, sumItems, type CalendarDate } from '~/shared/lib';
+import { countDaysBetween, groupItems, sumItems, type CalendarDate } from '~/shared/lib';
 
 export const AGE_BANDS = ['upTo30', 'upTo90', 'upTo180', 'over180'] as const;
 
@@ -39,7 +39,7 @@ export function getAgeBand(ageDays: number): AgeBand {
 export function computeCustomerDues(
   customer: CustomerRecord,
   { outstandingPaise, openDebits }: CustomerBalance,
-  getAgeDays: (date: CalendarDate) => number
+  today: CalendarDate
 ): CustomerDues {
   const paiseByBand = { upTo30: 0, upTo90: 0, upTo180: 0, over180: 0 };
   let unallocatedPaise = sumItems(openDebits, (debit) => debit.remainingPaise) - outstandingPaise;
@@ -48,7 +48,7 @@ export function computeCustomerDues(
     const coveredPaise = Math.min(unallocatedPaise, remainingPaise);
     unallocatedPaise -= coveredPaise;
     if (coveredPaise === remainingPaise) continue;
-    const debitAgeDays = getAgeDays(date);
+    const debitAgeDays = countDaysBetween(date, today);
     paiseByBand[getAgeBand(debitAgeDays)] += remainingPaise - coveredPaise;
     ageDays = Math.max(ageDays, debitAgeDays);
   }
