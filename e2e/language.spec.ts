@@ -5,11 +5,18 @@ import { getCalendarDate } from '~/shared/lib';
 import { buildBill } from '../dev/factories';
 import { expect, test } from './support';
 
-/** Brand, legal and file names stay in Latin script in every language. Upper-case ones, such as GST, never match. */
-const LATIN_NAMES = /WhatsApp|Drive|Excel|Redmi|English|Tax Invoice|\S+\.csv/g;
+/** Brand and legal names stay in Latin script in every language. Upper-case ones, such as GST, never match. */
+const LATIN_NAMES = /WhatsApp|Drive|Excel|Redmi|English|Tax Invoice/g;
+/** The GST export shows each file's name beside its Marathi title. */
+const GST_FILE_NAMES = /exemp|hsn|docs|sales.register/g;
 
 function findEnglishWords(text: string): string[] {
-  return text.replace(LATIN_NAMES, '').match(/[A-Za-z][a-z]{2,}/g) ?? [];
+  return (
+    text
+      .replace(LATIN_NAMES, '')
+      .replace(GST_FILE_NAMES, '')
+      .match(/[A-Za-z][a-z]{2,}/g) ?? []
+  );
 }
 
 async function expectMarathiScreen(page: Page, name: string): Promise<void> {
