@@ -8,5 +8,6 @@ export * from './getOrCreate';
 export * from './limits';
 export * from './parseIdentifier';
 export * from './parseNumber';
+export * from './replaceInvalidCharacters';
 export * from './sortByName';
 export * from './yieldToEventLoop';

@@ -1,23 +1,17 @@
 import { syncRecordSchema, type Session, type SyncRecord } from '~/shared/api';
-import { createId } from '~/shared/lib';
+import { createId, replaceInvalidCharacters } from '~/shared/lib';
 
 import { getCatalogueTable, isMutableType } from './catalogue';
 import type { DatabaseReader } from './definitions';
 import type { RecordInput } from './records';
 import { getShopState } from './shopState';
 
-const SURROGATE_OR_NUL_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
-
-/** Replaces NUL and unpaired surrogates, which PostgreSQL cannot store, with U+FFFD. */
-function replaceInvalidCharacters(_key: string, value: unknown): unknown {
-  if (typeof value !== 'string') return value;
-  return value.replace(SURROGATE_OR_NUL_PATTERN, (match) =>
-    match.length === 2 ? match : '\ufffd'
-  );
-}
-
+/** The server refuses invalid characters for good, and with them every bill that copies the text. */
 function parseRecord(fields: object): SyncRecord {
-  return syncRecordSchema.parse(JSON.parse(JSON.stringify(fields, replaceInvalidCharacters)));
+  const text = JSON.stringify(fields, (_key, value: unknown) =>
+    typeof value === 'string' ? replaceInvalidCharacters(value) : value
+  );
+  return syncRecordSchema.parse(JSON.parse(text));
 }
 
 /**
