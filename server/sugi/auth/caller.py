@@ -18,6 +18,8 @@ SELECT_CALLER = (
         ShopRow.change_counter,
         cast(ShopRow.sync_epoch, Text).label("sync_epoch"),
         MemberRow.role,
+        cast(DeviceRow.member_id, Text).label("member_id"),
+        DeviceRow.is_active,
         DeviceRow.token_version,
         DeviceRow.last_sync_at,
     )
@@ -45,17 +47,19 @@ def build_caller(claims: AccessClaims, row: AnyRow | None) -> Caller:
     """Build the caller, revoked or not, from a row of SELECT_CALLER.
 
     Signing a device out, removing its member and signing another member in on it all increment
-    its `token_version`, so that one comparison covers the member and the device.
+    its `token_version`. A database restore lowers that version, so an increment can reach the
+    version of an earlier token; `is_active` and `member_id` then decide.
     """
     # Both happen after a database restore. The phone keeps its data on invalid_token.
     if row is None or claims.token_version > row.token_version:
         raise ApiError(ErrorCode.INVALID_TOKEN, "The token's device is unknown.")
+    is_current = (claims.token_version, claims.member_id) == (row.token_version, row.member_id)
     return Caller(
         shop_id=claims.shop_id,
         member_id=claims.member_id,
         device_id=claims.device_id,
         role=Role(row.role),
-        is_revoked=claims.token_version < row.token_version,
+        is_revoked=not (is_current and row.is_active),
         last_sync_at=row.last_sync_at,
         change_counter=row.change_counter,
         sync_epoch=row.sync_epoch,

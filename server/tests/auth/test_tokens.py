@@ -104,6 +104,20 @@ def test_a_token_newer_than_a_restored_database_is_not_reported_as_revoked(owner
     assert get_error(device.send_request(*PULL_ROUTE)) == (401, "invalid_token")
 
 
+def test_a_token_newer_than_a_restored_database_is_revoked_by_a_sign_out(owner, owner_with_claims):
+    device = owner_with_claims(token_version=1)
+
+    owner.send_request("DELETE", f"/devices/{owner.device_id}")
+
+    assert get_error(device.send_request(*PULL_ROUTE)) == (401, "access_revoked")
+
+
+def test_a_token_does_not_get_the_role_of_another_member_of_its_device(owner_with_claims, staff):
+    device = owner_with_claims(member_id=staff.member_id)
+
+    assert get_error(device.send_request("GET", "/members")) == (401, "access_revoked")
+
+
 def test_a_pull_does_not_renew_a_new_token(owner):
     assert owner.pull_page()["accessToken"] is None
 
