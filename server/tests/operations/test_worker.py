@@ -2,6 +2,7 @@
 
 import importlib
 import os
+import signal
 import subprocess
 import sys
 from datetime import timedelta
@@ -60,9 +61,12 @@ def trigger_job(worker_settings, smtp_server):
         for name, value in environment.items():
             monkeypatch.setenv(name, value)
         app = importlib.import_module("sugi.worker").app
-        with subprocess.Popen([sys.executable, *WORKER_ARGUMENTS], cwd=SERVER_DIRECTORY) as worker:
+        with subprocess.Popen(
+            [sys.executable, *WORKER_ARGUMENTS], cwd=SERVER_DIRECTORY, process_group=0
+        ) as worker:
             yield lambda entry_name: app.send_task(app.conf.beat_schedule[entry_name]["task"])
-            worker.terminate()
+            # A warm shutdown of the process pool can take 30 seconds.
+            os.killpg(worker.pid, signal.SIGKILL)
         for key in redis.scan_iter(f"{key_prefix}*"):
             redis.delete(key)
 
