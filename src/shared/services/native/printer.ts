@@ -4,9 +4,10 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import type { PageSize, Printer } from '../core';
 import { files } from './files';
 
-/** The native options are integers. */
+/** Without `textZoom`, Android's WebView scales the document's text by the system font size. */
 function getPageOptions({ widthPoints, heightPoints }: PageSize) {
-  return { width: Math.round(widthPoints), height: Math.round(heightPoints) };
+  // The native options are integers.
+  return { width: Math.round(widthPoints), height: Math.round(heightPoints), textZoom: 100 };
 }
 
 /** iOS rejects with this code when the user closes the print dialog. */
