@@ -45,7 +45,6 @@ export function createTestServices(device: FakeDevice, overrides: TestServiceOve
     components: {
       DatePicker: TestDatePicker,
       HtmlPreview: TestHtmlPreview,
-      SheetTextInput: TextInput,
     },
   });
 }

@@ -1,5 +1,4 @@
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
 
 import type { Services } from '~/shared/services';
 import { appState } from '~/shared/services/native/appState';
@@ -32,8 +31,6 @@ export function createBrowserServices(device: FakeDevice, baseUrl: string): Serv
     components: {
       DatePicker: BrowserDatePicker,
       HtmlPreview: BrowserHtmlPreview,
-      // BottomSheetTextInput calls TextInput.State.currentlyFocusedInput, which the web lacks.
-      SheetTextInput: TextInput,
     },
   });
 }

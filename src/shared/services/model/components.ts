@@ -1,5 +1,4 @@
-import type { ComponentType, Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import type { ComponentType } from 'react';
 
 /** Dates are `YYYY-MM-DD`. The bounds are inclusive. */
 export interface DatePickerProps {
@@ -22,12 +21,8 @@ export interface HtmlPreviewProps {
   accessibilityLabel: string;
 }
 
-export type SheetTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
-
 export interface ServiceComponents {
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent, which needs a bounded height. Scripts are disabled. */
   HtmlPreview: ComponentType<HtmlPreviewProps>;
-  /** The text input for use inside a bottom sheet. */
-  SheetTextInput: ComponentType<SheetTextInputProps>;
 }

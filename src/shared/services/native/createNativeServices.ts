@@ -1,11 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { modelName } from 'expo-device';
 import { getLocales } from 'expo-localization';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 
-import type { ServiceComponents, Services } from '../core';
+import type { Services } from '../core';
 import { appState } from './appState';
 import { contacts } from './contacts';
 import { createConnectivity } from './createConnectivity';
@@ -40,8 +39,6 @@ export function createNativeServices(
     components: {
       DatePicker: NativeDatePicker,
       HtmlPreview: NativeHtmlPreview,
-      // Its ref is typed as gesture-handler's TextInput, and is React Native's at run time.
-      SheetTextInput: BottomSheetTextInput as ServiceComponents['SheetTextInput'],
     },
   };
 }

@@ -7,7 +7,6 @@ import { commonMessages, useTranslation } from '~/shared/i18n';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { IsInSheetContext } from './sheetContext';
 
 /** The handle, and a strip of backdrop that stays pressable above the tallest sheet. */
 const TOP_CLEARANCE = 56;
@@ -38,7 +37,7 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE - keyboardHeight;
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
   return (
     <View
       role="dialog"
@@ -46,7 +45,8 @@ export function SheetContent({
       style={{
         maxHeight,
         height: isScrollable ? undefined : maxHeight,
-        paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom,
+        // The sheet's dynamic size includes this padding, which lifts the content above the keyboard.
+        paddingBottom: Math.max(keyboardHeight, insets.bottom),
       }}>
       <View className="flex-row items-center pb-2 pl-5 pr-2">
         <View className="flex-1">
@@ -66,19 +66,17 @@ export function SheetContent({
           onPress={() => void onClose()}
         />
       </View>
-      <IsInSheetContext value>
-        {toolbar ? <View className="gap-2 px-5 py-1">{toolbar}</View> : null}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-5 pb-4 pt-1">
-            {children}
-          </ScrollView>
-        ) : (
-          <View className="flex-1 px-5">{children}</View>
-        )}
-        {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
-      </IsInSheetContext>
+      {toolbar ? <View className="gap-2 px-5 py-1">{toolbar}</View> : null}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-5 pb-4 pt-1">
+          {children}
+        </ScrollView>
+      ) : (
+        <View className="flex-1 px-5">{children}</View>
+      )}
+      {footer ? <View className="gap-2 px-5 pb-3 pt-2">{footer}</View> : null}
     </View>
   );
 }

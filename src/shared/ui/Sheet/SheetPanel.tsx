@@ -57,7 +57,6 @@ export function SheetPanel({ isOpen, isDirty = false, onClose, ...content }: She
         enableContentPanningGesture={false}
         enableOverDrag={false}
         overDragResistanceFactor={0}
-        keyboardBlurBehavior="restore"
         onClose={() => isOpen && onClose()}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { z } from 'zod';
@@ -109,6 +109,17 @@ describe('Stepper', () => {
     );
     await pressButton('Increase bags');
     expect(onChangeText).toHaveBeenCalledWith('2.5');
+  });
+
+  it('disables selectTextOnFocus from the first keystroke until blur', async () => {
+    await renderScreen(<Stepper accessibilityLabel="bags" value="2" onChangeText={jest.fn()} />);
+    const input = await screen.findByLabelText('bags');
+
+    await fireEvent.changeText(input, '12');
+    expect(input).toHaveProp('selectTextOnFocus', false);
+
+    await fireEvent(input, 'blur');
+    expect(input).toHaveProp('selectTextOnFocus', true);
   });
 });
 
