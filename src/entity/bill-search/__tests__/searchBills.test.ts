@@ -84,6 +84,15 @@ describe('searchBills', () => {
     expect(await findNumbers(store, { query: 'Patil' })).toEqual(['A-001', 'O-001']);
   });
 
+  it('finds a walk-in bill by the name typed on it', async () => {
+    const { store, shop, product, batch } = await createShop();
+    const customer = buildCustomer({ name: 'विठ्ठल गायकवाड' });
+    const bill = buildBill({ shop, customer, lines: [{ product, batch }], sequence: 6 });
+    const walkInBill = { ...bill, customerId: null };
+    await store.save(() => [walkInBill, buildInitialPayment(walkInBill)]);
+    expect(await findNumbers(store, { query: 'vitthal' })).toEqual(['O-006']);
+  });
+
   it('finds a cancelled bill whose cancellation arrived first', async () => {
     const { store, session, shop, product, batch } = await createTestShop();
     const bill = buildBill({ shop, lines: [{ product, batch }] });

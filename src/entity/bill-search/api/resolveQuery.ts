@@ -3,11 +3,16 @@ import { searchCustomers } from '~/entity/customer/core';
 import { accountIndex } from '~/entity/ledger/core';
 import type { BillRecord } from '~/shared/api';
 import { normalizeDigits, type CalendarDate } from '~/shared/lib';
+import { SearchIndex } from '~/shared/search';
 import type { ShopStore } from '~/shared/storage/core';
+
+import { getWalkInName, walkInBuyerTable, type WalkInBuyer } from '../model/walkInBuyerTable';
 
 /** With more matching customers, reading the newest days is faster than reading their accounts. */
 const MAX_ACCOUNT_COUNT = 50;
 const NUMBER_PATTERN = /^(.*?)(\d+)$/;
+
+const walkInBuyerIndex = new SearchIndex<WalkInBuyer>(({ name }) => [name]);
 
 export interface QueryMatcher {
   /** The only dates that can hold a match, or null for any date. */
@@ -52,7 +57,17 @@ async function matchCustomers(store: ShopStore, query: string): Promise<QueryMat
   return { dates: new Set(bills.map((bill) => bill.date)), isMatch };
 }
 
-/** Tries `query` as a bill number, then as the start of one, then as a customer. */
+async function matchBuyers(store: ShopStore, query: string): Promise<QueryMatcher> {
+  const { dates, isMatch } = await matchCustomers(store, query);
+  const buyers = walkInBuyerIndex.search(store.getTable(walkInBuyerTable).list(), query);
+  const names = new Set<string | undefined>(buyers.map(({ name }) => name));
+  return {
+    dates: dates && new Set([...dates, ...buyers.flatMap((buyer) => buyer.dates)]),
+    isMatch: (bill) => isMatch(bill) || names.has(getWalkInName(bill)),
+  };
+}
+
+/** Tries `query` as a bill number, then as the start of one, then as a buyer. */
 export async function resolveQuery(store: ShopStore, query: string): Promise<QueryMatcher> {
   const text = normalizeDigits(query).trim().toUpperCase();
   if (text === '') return { dates: null, isMatch: () => true };
@@ -66,5 +81,5 @@ export async function resolveQuery(store: ShopStore, query: string): Promise<Que
   if (text.startsWith(`${store.shop.billPrefix}-`) && !NUMBER_PATTERN.test(text)) {
     return matchSeries(store, text);
   }
-  return matchCustomers(store, query);
+  return matchBuyers(store, query);
 }

@@ -10,7 +10,7 @@ export interface BillSelection {
 
 export interface BillFilter extends BillSelection {
   status: BillStatus | null;
-  /** A bill number or its end, or a customer's name, village or phone. */
+  /** A bill number or its end, a customer's name, village or phone, or a walk-in's name. */
   query: string;
 }
 
