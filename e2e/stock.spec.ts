@@ -165,3 +165,21 @@ test('the owner corrects the expiry of a batch', async ({ app, page, device, sho
 
   await expect(page.getByTestId('batch-card')).toContainText(/Expired.*14 May 2020/);
 });
+
+test('a search survives opening a product, and is cleared by leaving the tab', async ({
+  app,
+  page,
+  shops,
+}) => {
+  const { owner, product } = await shops.createStockedShop();
+  await app.openSignedIn(owner, '/products');
+  await page.getByRole('searchbox').fill(product.name);
+  await page.getByRole('button', { name: product.name }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('searchbox')).toHaveValue(product.name);
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('button', { name: 'Low stock' }).click();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+});

@@ -58,6 +58,7 @@ export { useAndroidBack } from './hooks/useAndroidBack';
 export { useGoBack } from './hooks/useGoBack';
 export { useSingleFlight } from './hooks/useSingleFlight';
 export { MAHARASHTRA_STATE_CODE, useStateOptions } from './hooks/useStateOptions';
+export { useTabExit } from './hooks/useTabExit';
 export { useToday } from './hooks/useToday';
 export { useUnsavedChangesGuard } from './hooks/useUnsavedChangesGuard';
 export { useColors, type ColorName, type Tone } from './theme/useColors';

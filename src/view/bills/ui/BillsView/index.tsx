@@ -5,7 +5,7 @@ import { billMessages } from '~/entity/bill';
 import { countBills, EMPTY_BILL_FILTER } from '~/entity/bill-search';
 import { useTranslation } from '~/shared/i18n';
 import { useShopValue, type ShopStore } from '~/shared/storage';
-import { Button, EmptyState, IconButton, TabScreen } from '~/shared/ui';
+import { Button, EmptyState, IconButton, TabScreen, useTabExit } from '~/shared/ui';
 import { billExportMessages, BillExportSheet, useBillExport } from '~/widget/bill-export';
 
 import { messages } from '../../locales';
@@ -29,6 +29,7 @@ export function BillsView() {
   const [filter, setFilter] = useState(EMPTY_BILL_FILTER);
   const deferredFilter = useDeferredValue(filter);
   const [isExportOpen, setIsExportOpen] = useState(false);
+  useTabExit(() => setFilter(EMPTY_BILL_FILTER));
 
   if (!hasBills) {
     return (

@@ -9,7 +9,15 @@ import {
 } from '~/entity/customer';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { Chip, ChipRow, IconButton, SearchField, SelectChip, TabScreen } from '~/shared/ui';
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  SearchField,
+  SelectChip,
+  TabScreen,
+  useTabExit,
+} from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { CustomerList } from '../CustomerList';
@@ -27,6 +35,10 @@ export function CustomersView() {
   const [filter, setFilter] = useState<CustomerFilter>('all');
   const [order, setOrder] = useState<CustomerOrder>('amount');
   const deferredQuery = useDeferredValue(query);
+  useTabExit(() => {
+    setQuery('');
+    setFilter('all');
+  });
 
   if (listActiveCustomers(store).length === 0) {
     return (

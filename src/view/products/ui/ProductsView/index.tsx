@@ -4,7 +4,7 @@ import { useDeferredValue, useState } from 'react';
 import { useInventory } from '~/entity/product';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { IconButton, SearchField, TabScreen } from '~/shared/ui';
+import { IconButton, SearchField, TabScreen, useTabExit } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { parseProductFilter, type ProductFilter } from '../../model/productFilter';
@@ -26,6 +26,7 @@ export function ProductsView() {
   const deferredQuery = useDeferredValue(query);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasProducts = inventory.productsById.size > 0;
+  useTabExit(() => setQuery(''));
 
   const actions = (
     <>
