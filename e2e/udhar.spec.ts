@@ -2,7 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { commonMessages } from '~/shared/i18n/core';
 
-import { buildBillWithTotal, buildInitialPayment, buildPayment, buildShop } from '../dev/factories';
+import {
+  buildBill,
+  buildBillWithTotal,
+  buildInitialPayment,
+  buildPayment,
+  buildShop,
+} from '../dev/factories';
 import { expect, test } from './support';
 import type { ShopFactory } from './support/ShopFactory';
 
@@ -83,6 +89,29 @@ test('acceptance 12: cancelling a paid bill restores stock and frees its payment
   await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Products' }).click();
   await expect(page.getByRole('button', { name: product.name })).toContainText('10 bottles');
+});
+
+test('a cancelled walk-in bill is refunded before it is copied', async ({ app, page, shops }) => {
+  const { owner, shop, product, batch } = await shops.createStockedShop();
+  const bill = buildBill({ shop, lines: [{ product, batch }] });
+  await owner.saveRecords([bill, buildInitialPayment(bill)]);
+  await app.openSignedIn(owner, '/bills');
+  for (const name of [/KK-O-001/, 'Cancel bill', 'Wrong product', 'Cancel bill']) {
+    await clickButton(page, name);
+  }
+  await expect(page.getByRole('button', { name: 'Record refund' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Copy into a new bill' })).toBeHidden();
+
+  await clickButton(page, 'Record refund');
+  await clickButton(page, 'Save refund');
+  await expect(page.getByText('Refund · Cash')).toBeAttached();
+  await expect(page.getByText('Reason: Wrong product')).toBeInViewport();
+  await clickButton(page, 'Copy into a new bill');
+  await clickButton(page, 'Save bill');
+  await expect(page.getByRole('heading', { name: 'KK-O-002' })).toBeVisible();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('heading', { name: 'Bills', exact: true })).toBeVisible();
 });
 
 test("paying a customer's full due takes 4 taps from Home", async ({ app, page, shops }) => {
@@ -168,5 +197,6 @@ test('staff record a payment and see no correction', async ({ app, page, shops }
   await clickButton(page, /Payment · Cash/);
   await expect(page.getByRole('button', { name: 'Send receipt on WhatsApp' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Void payment' })).toBeHidden();
+  await expect(page.getByRole('dialog')).toContainText('Taken byसचिन');
   await expect.poll(() => owner.pullRecords('payment')).toHaveLength(1);
 });

@@ -15,7 +15,8 @@ export const messages = defineMessages({
     stockRestored: 'The goods are back in stock.',
     customerUnallocated:
       "{{amount}} is unallocated. It goes to the customer's next entry, or you can refund it.",
-    walkInUnallocated: '{{amount}} was paid on this bill. Record the refund when you hand it back.',
+    walkInUnallocated:
+      '{{amount}} was paid on this bill. Record the refund first, even if you make the bill again, or it is counted twice.',
     copyBill: 'Copy into a new bill',
     recordRefund: 'Record refund',
     voidTitle: 'Void payment of {{amount}}?',
@@ -46,7 +47,8 @@ export const messages = defineMessages({
     stockRestored: 'माल परत साठ्यात जमा झाला.',
     customerUnallocated:
       '{{amount}} बिलाला न लावलेले आहेत. ते ग्राहकाच्या पुढच्या नोंदीला लागतील, किंवा परत करू शकता.',
-    walkInUnallocated: 'या बिलावर {{amount}} भरले होते. पैसे परत दिल्यावर नोंद करा.',
+    walkInUnallocated:
+      'या बिलावर {{amount}} भरले होते. बिल पुन्हा करणार असाल तरी आधी पैसे परत दिल्याची नोंद करा, नाहीतर ते दोनदा मोजले जातील.',
     copyBill: 'यावरून नवीन बिल करा',
     recordRefund: 'पैसे परत केल्याची नोंद',
     voidTitle: '{{amount}} ची जमा नोंद रद्द करायची?',
@@ -76,7 +78,8 @@ export const messages = defineMessages({
     stockRestored: 'माल वापस स्टॉक में आ गया।',
     customerUnallocated:
       '{{amount}} किसी बिल में नहीं लगे हैं। ये ग्राहक की अगली एंट्री में लगेंगे, या आप लौटा सकते हैं।',
-    walkInUnallocated: 'इस बिल पर {{amount}} जमा थे। पैसे लौटाने पर एंट्री करें।',
+    walkInUnallocated:
+      'इस बिल पर {{amount}} जमा थे। बिल दोबारा बनाना हो तब भी पहले पैसे लौटाने की एंट्री करें, वरना ये दो बार गिने जाएँगे।',
     copyBill: 'इससे नया बिल बनाएँ',
     recordRefund: 'पैसे वापसी की एंट्री',
     voidTitle: '{{amount}} की जमा एंट्री रद्द करें?',

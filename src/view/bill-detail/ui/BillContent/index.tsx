@@ -15,6 +15,7 @@ import { messages } from '../../locales';
 import { BillLines } from '../BillLines';
 import { BillOrigin } from '../BillOrigin';
 import { BillPayments } from '../BillPayments';
+import { BillRefunds } from '../BillRefunds';
 import { BillSummaryCard } from '../BillSummaryCard';
 import { BillTotalsCard } from '../BillTotalsCard';
 import { BuyerRow } from '../BuyerRow';
@@ -70,6 +71,7 @@ export function BillContent({ page }: { page: BillPage }) {
         <BillPayments details={details} credits={credits} duePaise={balance.duePaise} />
       )}
       <BillReturns details={details} />
+      <BillRefunds refunds={details.refunds} />
       {store.isOwner && !cancellation && (
         <Button
           variant="danger"

@@ -8,6 +8,7 @@ import { BillActions } from '~/widget/bill-actions';
 import { readBillPage } from '../../api/readBillPage';
 import { messages } from '../../locales';
 import { BillContent } from '../BillContent';
+import { useScrollToCancellation } from '../useScrollToCancellation';
 
 export function BillDetailView() {
   const t = useTranslation(messages);
@@ -16,9 +17,13 @@ export function BillDetailView() {
     readBillPage(store, { id: billId, date })
   );
   const bill = query.data?.details.bill;
+  const scrollRef = useScrollToCancellation(query.data?.details.isCancelled ?? false);
 
   return (
-    <Screen title={bill?.number ?? t('title')} footer={bill && <BillActions bill={bill} />}>
+    <Screen
+      title={bill?.number ?? t('title')}
+      scrollRef={scrollRef}
+      footer={bill && <BillActions bill={bill} />}>
       <QueryResult query={query} skeleton={<Skeleton hasCard />}>
         {(page) =>
           page ? (

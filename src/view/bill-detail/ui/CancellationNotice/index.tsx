@@ -22,7 +22,8 @@ export function CancellationNotice({
   const t = useTranslation(messages);
   const { formatDate } = useFormatter();
   const { isOwner } = useShopStore();
-  const refundKey = cancellation.customerId === null ? 'walkInRefund' : 'unallocated';
+  const isWalkIn = cancellation.customerId === null;
+  const refundKey = isWalkIn ? 'walkInRefund' : 'unallocated';
   return (
     <>
       <Notice
@@ -39,7 +40,9 @@ export function CancellationNotice({
           {...(isOwner && { actionLabel: t('recordRefund'), onPress: onRefund })}
         />
       )}
-      <Button variant="secondary" icon="copy-outline" label={t('copyBill')} onPress={onCopy} />
+      {!(isWalkIn && refundablePaise > 0) && (
+        <Button variant="secondary" icon="copy-outline" label={t('copyBill')} onPress={onCopy} />
+      )}
     </>
   );
 }

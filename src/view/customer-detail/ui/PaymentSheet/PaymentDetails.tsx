@@ -7,8 +7,9 @@ import {
   type Account,
   type PaymentKey,
 } from '~/entity/ledger';
-import { useFormatter, useTranslation } from '~/shared/i18n';
-import { useShopQuery } from '~/shared/storage';
+import { findMember, getMemberName } from '~/entity/member';
+import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
+import { useShopQuery, useShopStore } from '~/shared/storage';
 import { Notice, QueryResult, Skeleton, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -20,8 +21,10 @@ interface PaymentDetailsProps {
 
 export function PaymentDetails({ account, paymentKey }: PaymentDetailsProps) {
   const t = useTranslation(messages);
+  const language = useLanguage();
+  const store = useShopStore();
   const { formatDate, formatDateTime } = useFormatter();
-  const query = useShopQuery(['payment', paymentKey], (store) => readPayment(store, paymentKey));
+  const query = useShopQuery(['payment', paymentKey], (reader) => readPayment(reader, paymentKey));
   return (
     <QueryResult query={query} skeleton={<Skeleton rowCount={2} />}>
       {({ payment, paymentVoid }) => (
@@ -42,6 +45,10 @@ export function PaymentDetails({ account, paymentKey }: PaymentDetailsProps) {
             {payment.upiReference ? (
               <ValueRow label={t('upiReference')} value={payment.upiReference} />
             ) : null}
+            <ValueRow
+              label={t('receivedBy')}
+              value={getMemberName(findMember(store, payment.authorId), language)}
+            />
             <ValueRow label={t('recordedAt')} value={formatDateTime(payment.updatedAt)} />
           </View>
         </>

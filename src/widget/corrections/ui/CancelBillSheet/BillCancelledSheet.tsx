@@ -18,18 +18,20 @@ export function BillCancelledSheet({ bill, onClose }: { bill: BillRecord; onClos
   const [isRefundOpen, setIsRefundOpen] = useState(false);
   const source = { customerId: bill.customerId, bill };
   const { data: refundablePaise = 0 } = useRefundablePaise(source);
+  // A walk-in's copy is paid again, so without the refund the day's cash counts the money twice.
+  const isRefundRequired = bill.customerId === null && refundablePaise > 0;
 
   function copyBill() {
     onClose();
-    router.navigate(getCopyBillPath(bill));
+    router.replace(getCopyBillPath(bill));
   }
 
   const footer = (
     <>
-      <Button icon="copy-outline" label={t('copyBill')} onPress={copyBill} />
+      {!isRefundRequired && <Button icon="copy-outline" label={t('copyBill')} onPress={copyBill} />}
       {refundablePaise > 0 && (
         <Button
-          variant="secondary"
+          variant={isRefundRequired ? 'primary' : 'secondary'}
           label={t('recordRefund')}
           onPress={() => setIsRefundOpen(true)}
         />
