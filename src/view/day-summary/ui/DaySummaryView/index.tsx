@@ -7,6 +7,7 @@ import { QueryResult, Screen, Skeleton, useToday } from '~/shared/ui';
 import { ShareReportButton } from '~/widget/report-share';
 
 import { createDaySummaryReport } from '../../model/createDaySummaryReport';
+import { AccountPayments } from '../AccountPayments';
 import { DaySummaryContent } from '../DaySummaryContent';
 
 export function DaySummaryView() {
@@ -27,7 +28,12 @@ export function DaySummaryView() {
         />
       }>
       <QueryResult query={query} skeleton={<Skeleton hasCard rowCount={3} />}>
-        {(summary) => <DaySummaryContent summary={summary} />}
+        {(summary) => (
+          <>
+            <DaySummaryContent summary={summary} />
+            <AccountPayments date={date} />
+          </>
+        )}
       </QueryResult>
     </Screen>
   );
