@@ -45,6 +45,7 @@ test('SMS is disabled on a bill without a phone number', async ({ app, page, dev
   const { owner, walkInBill } = await createBilledShop(shops, device);
   await app.openSignedIn(owner, getBillPath(walkInBill));
   await expect(page.getByRole('button', { name: 'SMS' })).toBeDisabled();
+  await expect(page.getByText('No mobile number, so no SMS can be sent.')).toBeVisible();
 });
 
 test('Print uses the paper and language that were chosen before a restart', async ({

@@ -3,7 +3,7 @@ import type { BillRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { useServices } from '~/shared/services';
 import { useShopStore } from '~/shared/storage';
-import { Button, useToast } from '~/shared/ui';
+import { Button, Text, useToast } from '~/shared/ui';
 
 import { getBuyerPhone } from '../../api/getBuyerPhone';
 import { messages } from '../../locales';
@@ -22,14 +22,21 @@ export function BillActions({ bill }: { bill: BillRecord }) {
   }
 
   return (
-    <DocumentActions readDocument={() => readBillDocument(store, files, bill)} phone={phone}>
-      <Button
-        variant="neutral"
-        label={t('sms')}
-        isDisabled={!phone}
-        onPress={() => phone && composeSms(phone)}
-        className="grow"
-      />
-    </DocumentActions>
+    <>
+      {!phone && (
+        <Text variant="caption" color="secondary">
+          {t('noPhone')}
+        </Text>
+      )}
+      <DocumentActions readDocument={() => readBillDocument(store, files, bill)} phone={phone}>
+        <Button
+          variant="neutral"
+          label={t('sms')}
+          isDisabled={!phone}
+          onPress={() => phone && composeSms(phone)}
+          className="grow"
+        />
+      </DocumentActions>
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { listProductsBySales } from '~/entity/bill-draft/core';
-import { ProductRow } from '~/entity/product';
+import { ProductRow, saleCountTable } from '~/entity/product';
 import { useTranslation } from '~/shared/i18n';
 import { useShopValue } from '~/shared/storage';
 import { SectionHeader } from '~/shared/ui';
@@ -18,13 +18,14 @@ const SUGGESTION_COUNT = 6;
 export function ProductSuggestions({ editor, onOpenSheet }: EditorProps) {
   const t = useTranslation(messages);
   const products = useShopValue(listProductsBySales);
+  const hasSales = editor.store.getTable(saleCountTable).list().length > 0;
   const addToDraft = useAddProduct(editor);
   if (products.length === 0) return <NoProducts />;
 
   return (
     <View>
       <AddProductButton onOpenSheet={onOpenSheet} />
-      <SectionHeader title={t('frequentProducts')} />
+      {hasSales && <SectionHeader title={t('frequentProducts')} />}
       {products.slice(0, SUGGESTION_COUNT).map((stock) => (
         <ProductRow key={stock.product.id} stock={stock} onPress={() => addToDraft(stock)} />
       ))}
