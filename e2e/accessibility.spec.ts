@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { expect, test } from './support';
-import { listScreenStates } from './support/catalogue';
+import { listScreenStates } from './support/listScreenStates';
 import { waitForStableLayout } from './support/waitForStableLayout';
 
 // These rules concern the preview's HTML page and keyboard focus, which a phone does not have.

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { refuseCustomers } from './support/refuseCustomers';
+import { rejectCustomerPushes } from './support/rejectCustomerPushes';
 
 test('a refused record is shown with its reason, and Sync now sends it again', async ({
   app,
@@ -7,7 +7,7 @@ test('a refused record is shown with its reason, and Sync now sends it again', a
   shops,
 }) => {
   const owner = await shops.createShop();
-  await refuseCustomers(page);
+  await rejectCustomerPushes(page);
   await app.openSignedIn(owner, '/customers/new');
   await page.getByRole('textbox', { name: 'Name' }).fill('Asha More');
   await page.getByRole('button', { name: 'Save' }).click();

@@ -5,8 +5,8 @@ import axios, { isAxiosError, type AxiosInstance } from 'axios';
 
 import type { OtpVerifyRequest, SignInResponse } from '~/shared/api';
 
-const STARTUP_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 300;
+const STARTUP_TIMEOUT_MILLISECONDS = 60_000;
+const POLL_INTERVAL_MILLISECONDS = 300;
 
 type DeviceIdentity = Pick<OtpVerifyRequest, 'deviceName' | 'installationId'>;
 
@@ -27,15 +27,17 @@ export class DevApi {
   }
 
   async waitUntilHealthy(): Promise<void> {
-    const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+    const deadline = Date.now() + STARTUP_TIMEOUT_MILLISECONDS;
     while (Date.now() < deadline) {
-      await setTimeout(POLL_INTERVAL_MS);
+      await setTimeout(POLL_INTERVAL_MILLISECONDS);
       const response = await this.createClient()
         .get('/health')
         .catch(() => null);
       if (response) return;
     }
-    throw new Error(`${this.baseUrl}/health did not respond within ${STARTUP_TIMEOUT_MS} ms`);
+    throw new Error(
+      `${this.baseUrl}/health did not respond within ${STARTUP_TIMEOUT_MILLISECONDS} ms`
+    );
   }
 
   /** Returns the last code sent to `phone`, which is in E.164 format. */

@@ -4,19 +4,19 @@ import type {
   PullResponse,
   Session,
   ShopCreateRequest,
+  ShopRecord,
   SignInResponse,
   SyncRecord,
 } from '~/shared/api';
-import type { RecordInput } from '~/shared/storage/core';
+import { splitIntoBatches } from '~/shared/lib';
+import { filterRecordsByType, type RecordInput, type RecordOfType } from '~/shared/storage/core';
 
 import { buildSyncRecords } from '../factories';
 import type { DevApi } from './DevApi';
 
 const PUSH_RECORD_COUNT = 500;
 
-type RecordOfType<Type> = Extract<SyncRecord, { type: Type }>;
-
-/** One member's signed-in device, seen from Node. */
+/** An HTTP client that is authenticated as one member on one device. */
 export class ShopClient {
   readonly accessToken: string;
   readonly session: Session;
@@ -40,10 +40,8 @@ export class ShopClient {
   }
 
   async pushRecords(records: readonly SyncRecord[]): Promise<void> {
-    for (let offset = 0; offset < records.length; offset += PUSH_RECORD_COUNT) {
-      await this.http.post('/sync/push', {
-        records: records.slice(offset, offset + PUSH_RECORD_COUNT),
-      });
+    for (const batch of splitIntoBatches(records, PUSH_RECORD_COUNT)) {
+      await this.http.post('/sync/push', { records: batch });
     }
   }
 
@@ -55,12 +53,19 @@ export class ShopClient {
   /** Returns the server's records of one type. */
   async pullRecords<Type extends SyncRecord['type']>(type: Type): Promise<RecordOfType<Type>[]> {
     const records: SyncRecord[] = [];
-    for (let since = 0, hasMore = true; hasMore;) {
-      const { data } = await this.http.get<PullResponse>('/sync/pull', { params: { since } });
-      records.push(...data.records);
-      ({ cursor: since, hasMore } = data);
+    let since = 0;
+    for (;;) {
+      const { data: page } = await this.http.get<PullResponse>('/sync/pull', { params: { since } });
+      records.push(...page.records);
+      if (!page.hasMore) return filterRecordsByType(records, type);
+      since = page.cursor;
     }
-    return records.filter((record): record is RecordOfType<Type> => record.type === type);
+  }
+
+  async pullShop(): Promise<ShopRecord> {
+    const [shop] = await this.pullRecords('shop');
+    if (!shop) throw new Error(`Shop ${this.session.shopId} has no shop record`);
+    return shop;
   }
 
   async addStaff(phone: string, name: string): Promise<void> {

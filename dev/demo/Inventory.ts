@@ -21,8 +21,12 @@ export class Inventory {
     private readonly addRecord: (input: RecordInput) => void
   ) {}
 
-  /** Returns a batch that has `quantityMilli` on `date`, and takes that quantity from it. */
-  takeStock(product: Product, quantityMilli: number, date: CalendarDate): RecordInput<BatchRecord> {
+  /** Returns a batch that has `quantityMilli` on `date`, and deducts that quantity from it. */
+  allocateStock(
+    product: Product,
+    quantityMilli: number,
+    date: CalendarDate
+  ): RecordInput<BatchRecord> {
     let openBatch = this.batchesByProductId.get(product.id);
     if (!openBatch || (openBatch.batch.expiryDate ?? date) < date) {
       if (openBatch?.stockMilli) this.moveStock(openBatch, -openBatch.stockMilli, date);

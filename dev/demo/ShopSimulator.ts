@@ -13,7 +13,8 @@ import {
   buildBillCancellation,
   buildInitialPayment,
 } from '../factories/buildBillRecords';
-import { buildLineReturn } from '../factories/buildLineReturn';
+import { buildOpeningBalance } from '../factories/buildOpeningBalance';
+import { buildFirstLineReturn } from '../factories/buildSalesReturn';
 import { buildPayment } from '../factories/buildRecords';
 import { generateCustomer, generateProduct } from './generateCatalogue';
 import { Inventory } from './Inventory';
@@ -25,7 +26,7 @@ type Bill = RecordInput<BillRecord>;
 const CUSTOMER_SKEW = 2;
 const PRODUCT_SKEW = 2.5;
 
-/** Plays a shop's counter, and passes each record to `addRecord`. */
+/** Simulates a shop's sales, payments and corrections, and passes each record to `addRecord`. */
 export class ShopSimulator {
   private readonly inventory: Inventory;
   private readonly products: RecordInput<ProductRecord>[] = [];
@@ -46,7 +47,7 @@ export class ShopSimulator {
     const product = generateProduct(this.random, categories, this.products.length);
     this.products.push(product);
     this.addRecord(product);
-    this.inventory.takeStock(product, 0, date);
+    this.inventory.allocateStock(product, 0, date);
   }
 
   addCustomer(date: CalendarDate): void {
@@ -55,13 +56,7 @@ export class ShopSimulator {
     this.addRecord(customer);
     if (!this.random.nextBoolean(0.2)) return;
     const amountPaise = this.random.nextInteger(-2, 20) * 50_000;
-    this.addRecord({
-      type: 'openingBalance',
-      id: customer.id,
-      isDeleted: false,
-      amountPaise,
-      date,
-    });
+    this.addRecord(buildOpeningBalance(customer, amountPaise, date));
     this.changeOutstanding(customer.id, amountPaise);
   }
 
@@ -78,7 +73,7 @@ export class ShopSimulator {
       id: random.nextId(),
       date,
       deviceLetter,
-      sequence: this.takeSequence(deviceLetter),
+      sequence: this.allocateSequence(deviceLetter),
       shop: this.shop,
       customer,
       billType: random.nextBoolean(0.78) ? 'GST' : 'NON_GST',
@@ -89,7 +84,7 @@ export class ShopSimulator {
         return {
           product,
           quantityMilli,
-          batch: this.inventory.takeStock(product, quantityMilli, date),
+          batch: this.inventory.allocateStock(product, quantityMilli, date),
         };
       }),
     });
@@ -100,7 +95,7 @@ export class ShopSimulator {
       this.returnableBills.push(bill);
   }
 
-  /** Collects most or all of a customer's dues. Now and then the payment is mistyped and voided. */
+  /** Collects most or all of a customer's dues. One payment in 100 is voided. */
   collectPayment(date: CalendarDate): void {
     const { random } = this;
     const candidates = Array.from({ length: 4 }, () =>
@@ -129,7 +124,7 @@ export class ShopSimulator {
     });
   }
 
-  /** Cancels some earlier bills and takes back a line of others. */
+  /** Cancels each bill in `returnableBills`, returns its first line, or both. */
   correctBills(date: CalendarDate, deviceLetter: string): void {
     for (const bill of this.returnableBills.splice(0)) {
       const returnedPaise = this.random.nextBoolean(0.6)
@@ -155,8 +150,8 @@ export class ShopSimulator {
   }
 
   private returnFirstLine(bill: Bill, date: CalendarDate, deviceLetter: string): number {
-    const sequence = this.takeSequence(`${deviceLetter}-R`);
-    const salesReturn = buildLineReturn(bill, {
+    const sequence = this.allocateSequence(`${deviceLetter}-R`);
+    const salesReturn = buildFirstLineReturn(bill, {
       id: this.random.nextId(),
       date,
       deviceLetter,
@@ -191,7 +186,7 @@ export class ShopSimulator {
     return this.random.nextBoolean(0.6) ? 'cash' : 'upi';
   }
 
-  private takeSequence(series: string): number {
+  private allocateSequence(series: string): number {
     const sequence = (this.lastSequenceBySeries.get(series) ?? 0) + 1;
     this.lastSequenceBySeries.set(series, sequence);
     return sequence;

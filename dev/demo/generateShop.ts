@@ -56,7 +56,7 @@ export const LARGE_SHOP: ShopSize = {
 };
 
 /** Yields a shop's records in the order of their creation: the catalogue, then each day. */
-export function* generateShopDays(options: GenerateShopOptions): Generator<SyncRecord[]> {
+function* generateShopDays(options: GenerateShopOptions): Generator<SyncRecord[]> {
   const { seed, billCount, paymentCount, dayCount, endDate = DEFAULT_DATE } = options;
   const random = new SeededRandom(seed);
   const {
@@ -73,17 +73,17 @@ export function* generateShopDays(options: GenerateShopOptions): Generator<SyncR
   let author = owner;
   const entries: { input: RecordInput; author: Author }[] = [];
   const simulator = new ShopSimulator(random, shop, (input) => entries.push({ input, author }));
-  const takeRecords = (date: CalendarDate) => addMetadata(random, date, entries.splice(0));
+  const flushRecords = (date: CalendarDate) => addMetadata(random, date, entries.splice(0));
 
   entries.push(...[shop, ...categories].map((input) => ({ input, author })));
   for (let index = 0; index < options.productCount; index += 1)
     simulator.addProduct(categories, firstDate);
   for (let index = 0; index < options.customerCount; index += 1) simulator.addCustomer(firstDate);
-  yield takeRecords(addCalendarDays(firstDate, -1));
+  yield flushRecords(addCalendarDays(firstDate, -1));
 
   const paidNowProbability = Math.min(1, (paymentCount * PAID_NOW_SHARE) / billCount);
   const collectionProbability = (paymentCount * (1 - PAID_NOW_SHARE)) / billCount;
-  // The last day is always a busy one, so that Home has something to show.
+  // `endDate` has the maximum weight, so that the totals on Home are not zero.
   const getDateWeight = (date: CalendarDate) =>
     date === endDate ? Math.max(...MONTH_WEIGHTS) : getMonthWeight(date);
   const totalWeight = sumItems(dates, getDateWeight);
@@ -102,7 +102,7 @@ export function* generateShopDays(options: GenerateShopOptions): Generator<SyncR
       simulator.sellGoods(date, author.deviceLetter, paidNowProbability);
       if (random.nextBoolean(collectionProbability)) simulator.collectPayment(date);
     }
-    yield takeRecords(date);
+    yield flushRecords(date);
   }
 }
 

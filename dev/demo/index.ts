@@ -1,9 +1,3 @@
-export {
-  generateShop,
-  generateShopDays,
-  LARGE_SHOP,
-  SMALL_SHOP,
-  type ShopSize,
-} from './generateShop';
+export { generateShop, LARGE_SHOP, SMALL_SHOP, type ShopSize } from './generateShop';
 export { pushDemoRecords } from './pushDemoRecords';
 export { SeededRandom } from './SeededRandom';

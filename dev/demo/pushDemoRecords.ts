@@ -16,8 +16,7 @@ const DEMO_SEED = 6;
 
 /** Fills an empty shop with a season of demo data that ends today. */
 export async function pushDemoRecords(owner: ShopClient): Promise<void> {
-  const [storedShop] = await owner.pullRecords('shop');
-  if (!storedShop) throw new Error(`Shop ${owner.session.shopId} has no shop record`);
+  const storedShop = await owner.pullShop();
   const shop = { ...storedShop, ...DEMO_SHOP_DETAILS };
   const { data: members } = await owner.http.get<Member[]>('/members');
   const staff = members.find((member) => member.role === 'staff');

@@ -6,17 +6,19 @@ import type { RecordInput } from '~/shared/storage/core';
 
 import type { Overrides } from './buildRecords';
 
-/** Builds a return as a device that knows of no earlier one would. Quantities are by line index. */
+type ReturnOptions = Overrides<SalesReturnRecord> & { deviceLetter?: string };
+
+/** Builds a return that ignores earlier returns on `bill`. `quantitiesMilli` is by line index. */
 export function buildSalesReturn(
   bill: RecordInput<BillRecord>,
   quantitiesMilli: readonly number[],
-  { sequence = 1, ...overrides }: Overrides<SalesReturnRecord> = {}
+  { sequence = 1, deviceLetter = 'O', ...overrides }: ReturnOptions = {}
 ): RecordInput<SalesReturnRecord> {
   return {
     type: 'salesReturn',
     id: createId(),
     date: bill.date,
-    number: formatCreditNoteNumber('KK', 'O', sequence),
+    number: formatCreditNoteNumber('KK', deviceLetter, sequence),
     sequence,
     billId: bill.id,
     billDate: bill.date,
@@ -25,4 +27,11 @@ export function buildSalesReturn(
     ...prorateReturn(bill, [], quantitiesMilli),
     ...overrides,
   };
+}
+
+export function buildFirstLineReturn(
+  bill: RecordInput<BillRecord>,
+  options?: ReturnOptions
+): RecordInput<SalesReturnRecord> {
+  return buildSalesReturn(bill, [bill.lines[0]?.quantityMilli ?? 0], options);
 }

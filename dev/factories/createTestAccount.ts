@@ -1,7 +1,7 @@
 import { readAccount, savePayment } from '~/entity/ledger/core';
 import type { Role } from '~/shared/api';
 
-import { buildBillWithTotal } from './buildAccountRecords';
+import { buildBillWithTotal } from './buildBillWithTotal';
 import { createTestShop } from './createTestShop';
 
 /** Opens a shop whose customer has bills of ₹500 (1 May) and ₹300 (3 May). */

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '~/shared/services/core';
 
-import { delay } from './delay';
+import { simulateLatency } from './simulateLatency';
 import type { FakeDevice } from './fakeDevice';
 
 export function addStorageFaults(store: KeyValueStore, device: FakeDevice): KeyValueStore {
@@ -12,7 +12,7 @@ export function addStorageFaults(store: KeyValueStore, device: FakeDevice): KeyV
     const { storageFault, storageDelayMs, storageKeyPattern } = device.state.getState();
     const affectedKey = keys.find((key) => new RegExp(storageKeyPattern).test(key));
     if (affectedKey !== undefined) {
-      await delay(storageDelayMs);
+      await simulateLatency(storageDelayMs);
       if (storageFault === access) throw new Error(`Simulated ${access} fault on "${affectedKey}"`);
     }
     return operation();

@@ -1,13 +1,13 @@
 import type { FileService, Printer } from '~/shared/services/core';
 
-import { delay } from './delay';
+import { simulateLatency } from './simulateLatency';
 import type { FakeDevice } from './fakeDevice';
 
 /** A page cannot render a PDF, so each "PDF" file holds the HTML that was passed in. */
 export function createFakePrinter(device: FakeDevice, files: FileService): Printer {
   async function simulateRendering(): Promise<void> {
     const { printerFault, printerDelayMs } = device.state.getState();
-    await delay(printerDelayMs);
+    await simulateLatency(printerDelayMs);
     if (printerFault) throw new Error('Simulated printer fault');
   }
 

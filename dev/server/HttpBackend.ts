@@ -4,8 +4,8 @@ import type { Credentials } from '~/entity/auth/core';
 import type { Member } from '~/shared/api';
 
 import { createPhoneNumber } from '../api/createPhoneNumber';
+import { createSampleShop } from '../api/createSampleShop';
 import type { DevApi } from '../api/DevApi';
-import { SAMPLE_SHOP_DETAILS } from '../api/sampleShopDetails';
 import { ShopClient } from '../api/ShopClient';
 import type { MemberName, ShopBackend } from './ShopBackend';
 
@@ -20,11 +20,7 @@ export class HttpBackend implements ShopBackend {
   }
 
   static async create(api: DevApi): Promise<HttpBackend> {
-    const phone = createPhoneNumber();
-    const details = { ...SAMPLE_SHOP_DETAILS, phone };
-    const backend = new HttpBackend(
-      await ShopClient.createShop(api, await api.signIn(phone), details)
-    );
+    const backend = new HttpBackend(await createSampleShop(api));
     await backend.addStaff();
     return backend;
   }

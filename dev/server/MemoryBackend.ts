@@ -5,7 +5,7 @@ import { zCategoryKind, type Member, type Session } from '~/shared/api';
 import { createId } from '~/shared/lib';
 
 import { buildCategory, buildShop, buildSyncRecords } from '../factories';
-import { createHttpResponse } from './createHttpResponse';
+import { createHttpResponse, createRejectionResponse } from './createHttpResponse';
 import { MemoryShop } from './MemoryShop';
 import type { MemberName, ShopBackend } from './ShopBackend';
 
@@ -49,7 +49,7 @@ export class MemoryBackend implements ShopBackend {
     const { records } = JSON.parse(config.data as string) as { records: unknown[] };
     const rejections = this.shop.pushRecords(session, records);
     return rejections.length > 0
-      ? createHttpResponse(config, 422, { code: 'records_rejected', message: '', rejections })
+      ? createRejectionResponse(config, rejections)
       : createHttpResponse(config, 200, { syncEpoch: this.shop.syncEpoch, serverTime });
   };
 

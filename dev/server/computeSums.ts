@@ -11,28 +11,28 @@ export function computeSums(records: readonly SyncRecord[]): {
   const revokedIds = findRevokedIds(records.filter(isImmutableRecord));
   for (const record of records) {
     const weight = revokedIds.has(record.id) ? 0 : 1;
-    const addTo = (sums: Map<string, number>, id: string | null, value: number) => {
+    const addToSum = (sums: Map<string, number>, id: string | null, value: number) => {
       if (id !== null) sums.set(id, (sums.get(id) ?? 0) + weight * value);
     };
     switch (record.type) {
       case 'openingBalance':
-        addTo(outstanding, record.id, record.isDeleted ? 0 : record.amountPaise);
+        addToSum(outstanding, record.id, record.isDeleted ? 0 : record.amountPaise);
         break;
       case 'bill':
       case 'salesReturn': {
         const sign = record.type === 'bill' ? 1 : -1;
-        addTo(outstanding, record.customerId, sign * record.totalPaise);
-        for (const line of record.lines) addTo(stock, line.batchId, -sign * line.quantityMilli);
+        addToSum(outstanding, record.customerId, sign * record.totalPaise);
+        for (const line of record.lines) addToSum(stock, line.batchId, -sign * line.quantityMilli);
         break;
       }
       case 'payment':
-        addTo(outstanding, record.customerId, -record.amountPaise);
+        addToSum(outstanding, record.customerId, -record.amountPaise);
         break;
       case 'refund':
-        addTo(outstanding, record.customerId, record.amountPaise);
+        addToSum(outstanding, record.customerId, record.amountPaise);
         break;
       case 'stockMovement':
-        addTo(stock, record.batchId, record.quantityMilli);
+        addToSum(stock, record.batchId, record.quantityMilli);
         break;
     }
   }

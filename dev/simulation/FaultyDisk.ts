@@ -23,7 +23,7 @@ export class FaultyDisk {
     };
   }
 
-  /** After `writeCount` more keys: `full` refuses new values; `crash` stores one more and dies. */
+  /** After `writeCount` more keys, `full` rejects new values; `crash` stores one, then rejects all. */
   scheduleFault(kind: 'crash' | 'full', writeCount: number): void {
     this.fault = { kind, remainingWriteCount: writeCount };
   }

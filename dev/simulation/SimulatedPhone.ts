@@ -24,7 +24,7 @@ export class SimulatedPhone {
     private readonly backend: ShopBackend
   ) {}
 
-  get holdsRecordsOfOthers(): boolean {
+  get hasRecordsOfOtherMembers(): boolean {
     const { store } = this;
     return !!store?.outbox
       .listUnsentRecords()

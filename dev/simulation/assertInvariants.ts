@@ -16,7 +16,7 @@ import type { ServerShop } from '../server/downloadShop';
 import { readAllHistory } from './readAllHistory';
 
 /** Each record whose save succeeded is on the server, or pending or failed on a phone. */
-export function assertNothingIsLost(
+export function assertNoRecordIsLost(
   savedRecords: SyncRecord[],
   server: ServerShop,
   stores: ShopStore[]

@@ -7,8 +7,9 @@ import {
   buildBill,
   buildBillCancellation,
   buildCustomer,
+  buildFirstLineReturn,
   buildInitialPayment,
-  buildLineReturn,
+  buildOpeningBalance,
   buildPayment,
   buildProduct,
   buildStockMovement,
@@ -66,15 +67,7 @@ const buildCustomerEdit: ActionBuilder = (store, random) => {
     return [{ ...customer, village: random.nextId(), isDeleted: random.nextBoolean(0.2) }];
   }
   const amountPaise = random.nextInteger(-20_000, 50_000);
-  return [
-    {
-      type: 'openingBalance',
-      id: customer.id,
-      isDeleted: false,
-      amountPaise,
-      date: store.getToday(),
-    },
-  ];
+  return [buildOpeningBalance(customer, amountPaise, store.getToday())];
 };
 
 const buildCorrection: ActionBuilder = async (store, random) => {
@@ -82,21 +75,21 @@ const buildCorrection: ActionBuilder = async (store, random) => {
   const bill = pickOptional(random, filterRecordsByType(history, 'bill'));
   const payment = pickOptional(random, filterRecordsByType(history, 'payment'));
   if (!bill || !payment?.customerId) return [];
-  const common = { id: random.nextId(), date: store.getToday() };
+  const commonFields = { id: random.nextId(), date: store.getToday() };
   const { customerId, id: paymentId, date: paymentDate } = payment;
   const { deviceLetter } = store.session;
   return [
     random.pickItem<RecordInput>([
-      buildBillCancellation(bill, common),
-      buildLineReturn(bill, {
-        ...common,
+      buildBillCancellation(bill, commonFields),
+      buildFirstLineReturn(bill, {
+        ...commonFields,
         deviceLetter,
         sequence: store.getNextSequence('salesReturn'),
       }),
-      { type: 'paymentVoid', ...common, customerId, paymentId, paymentDate, reason: '' },
+      { type: 'paymentVoid', ...commonFields, customerId, paymentId, paymentDate, reason: '' },
       {
         type: 'refund',
-        ...common,
+        ...commonFields,
         customerId,
         billId: null,
         billDate: null,

@@ -30,14 +30,14 @@ type Action = (store: ShopStore, random: SeededRandom) => Promise<unknown>;
 
 const TEXT_PARTS = ['पाटील', '🌾', '\ud83c', '\udf3e', '\0', '\n', '\u2028', '"', '\\', '<b>', 'a'];
 
-function drawText(random: SeededRandom, maxLength = MAX_NAME_LENGTH): string {
+function generateText(random: SeededRandom, maxLength = MAX_NAME_LENGTH): string {
   const partCount = random.pickItem([1, 3, maxLength]);
   const parts = Array.from({ length: partCount }, () => random.pickItem(TEXT_PARTS));
   return parts.join('').slice(0, maxLength);
 }
 
-/** Draws from 1 to `maximum`: every magnitude equally often, and both limits. */
-function drawInteger(random: SeededRandom, maximum: number): number {
+/** Returns 1 to `maximum`, log-uniformly distributed and biased towards both limits. */
+function generateInteger(random: SeededRandom, maximum: number): number {
   if (random.nextBoolean(0.2)) return random.pickItem([1, maximum]);
   return Math.ceil(maximum ** random.nextFraction());
 }
@@ -45,30 +45,34 @@ function drawInteger(random: SeededRandom, maximum: number): number {
 const addCustomer: Action = (store, random) =>
   saveCustomer(
     store,
-    { name: drawText(random), village: drawText(random), stateCode: random.pickItem([null, '29']) },
-    { openingBalancePaise: store.isOwner ? -drawInteger(random, MAX_AMOUNT_PAISE) : undefined }
+    {
+      name: generateText(random),
+      village: generateText(random),
+      stateCode: random.pickItem([null, '29']),
+    },
+    { openingBalancePaise: store.isOwner ? -generateInteger(random, MAX_AMOUNT_PAISE) : undefined }
   );
 
 const addProduct: Action = async (store, random) => {
   const productId = await saveProduct(store, {
-    name: drawText(random),
-    manufacturer: drawText(random),
+    name: generateText(random),
+    manufacturer: generateText(random),
     categoryId: random.pickItem(store.catalogue.category.list()).id,
     unit: 'kg',
     hsn: null,
     gstRate: random.pickItem(zGstRate.options).value,
     isTaxInclusive: random.nextBoolean(0.5),
-    salePricePaise: drawInteger(random, MAX_AMOUNT_PAISE),
-    lowStockLevelMilli: drawInteger(random, MAX_QUANTITY_MILLI),
+    salePricePaise: generateInteger(random, MAX_AMOUNT_PAISE),
+    lowStockLevelMilli: generateInteger(random, MAX_QUANTITY_MILLI),
   });
   await addStock(store, {
     productId,
-    batchNumber: drawText(random, MAX_BATCH_NUMBER_LENGTH),
+    batchNumber: generateText(random, MAX_BATCH_NUMBER_LENGTH),
     expiryDate: null,
-    costPaise: drawInteger(random, MAX_AMOUNT_PAISE),
+    costPaise: generateInteger(random, MAX_AMOUNT_PAISE),
     mrpPaise: null,
     quantityMilli: MAX_QUANTITY_MILLI,
-    supplier: drawText(random),
+    supplier: generateText(random),
     invoiceNumber: null,
   });
 };
@@ -77,10 +81,10 @@ const addBill: Action = async (store, random) => {
   const lines = Array.from({ length: random.pickItem([1, 2, 5]) }, () =>
     buildDraftLine(random.pickItem(store.catalogue.batch.list()), {
       quantityText: formatQuantity(
-        drawInteger(random, random.pickItem([9999, MAX_QUANTITY_MILLI]))
+        generateInteger(random, random.pickItem([9999, MAX_QUANTITY_MILLI]))
       ),
       rateText: formatAmountInput(
-        drawInteger(random, random.pickItem([9999, MAX_AMOUNT_PAISE])) - 1
+        generateInteger(random, random.pickItem([9999, MAX_AMOUNT_PAISE])) - 1
       ),
     })
   );
@@ -90,12 +94,12 @@ const addBill: Action = async (store, random) => {
   const grossPaise = Math.min(evaluateDraft(store, fullPriceDraft).grossPaise, MAX_AMOUNT_PAISE);
   const draft: BillDraft = {
     ...fullPriceDraft,
-    discountPaise: drawInteger(random, grossPaise + 1) - 1,
+    discountPaise: generateInteger(random, grossPaise + 1) - 1,
     payment: {
       amountPaise: customerId ? random.pickItem([null, 0, 1]) : null,
       mode: random.pickItem(['cash', 'upi', 'split'] as const),
-      splitCashPaise: drawInteger(random, 9999),
-      upiReference: drawText(random),
+      splitCashPaise: generateInteger(random, 9999),
+      upiReference: generateText(random),
     },
   };
   const { lineIssues, billIssues } = evaluateDraft(store, draft);
@@ -105,14 +109,14 @@ const addBill: Action = async (store, random) => {
 const addPayment: Action = async (store, random) => {
   const payment = {
     customerId: random.pickItem(store.catalogue.customer.list()).id,
-    amountPaise: drawInteger(random, MAX_AMOUNT_PAISE),
+    amountPaise: generateInteger(random, MAX_AMOUNT_PAISE),
     mode: 'upi' as const,
-    upiReference: drawText(random),
+    upiReference: generateText(random),
     date: store.getToday(),
   };
   const id = await savePayment(store, payment);
   if (store.isOwner && random.nextBoolean(0.5)) {
-    await voidPayment(store, { ...payment, id }, drawText(random, MAX_NOTE_LENGTH));
+    await voidPayment(store, { ...payment, id }, generateText(random, MAX_NOTE_LENGTH));
   }
 };
 
@@ -122,13 +126,15 @@ const correctBill: Action = async (store, random) => {
   if (!details || details.isCancelled) return;
   const { bill, returns } = details;
   const quantitiesMilli = listRemainingQuantities(bill, returns).map((remainingMilli) =>
-    remainingMilli > 0 ? random.pickItem([remainingMilli, drawInteger(random, remainingMilli)]) : 0
+    remainingMilli > 0
+      ? random.pickItem([remainingMilli, generateInteger(random, remainingMilli)])
+      : 0
   );
   if (quantitiesMilli.some(Boolean)) {
     await saveSalesReturn(store, { billKey: bill, quantitiesMilli, refundMode: 'cash' });
   }
   if (random.nextBoolean(0.7)) return;
-  await cancelBill(store, bill, drawText(random, MAX_NOTE_LENGTH));
+  await cancelBill(store, bill, generateText(random, MAX_NOTE_LENGTH));
   const source = { customerId: bill.customerId, bill };
   const amountPaise = Math.min(await readRefundablePaise(store, source), MAX_AMOUNT_PAISE);
   if (amountPaise > 0) await saveRefund(store, source, { amountPaise, mode: 'cash' });
@@ -138,14 +144,14 @@ const removeStock: Action = async (store, random) => {
   const { id } = random.pickItem(store.catalogue.batch.list());
   const stockMilli = Math.min(getBatchStock(store, id), MAX_QUANTITY_MILLI);
   if (stockMilli <= 0) return;
-  const note = drawText(random, MAX_NOTE_LENGTH);
-  const quantityMilli = drawInteger(random, stockMilli);
+  const note = generateText(random, MAX_NOTE_LENGTH);
+  const quantityMilli = generateInteger(random, stockMilli);
   await adjustStock(store, id, { reason: 'damaged', quantityMilli, note });
 };
 
 const editShop: Action = (store, random) =>
   updateShop(store, {
-    billTerms: drawText(random, MAX_NOTE_LENGTH),
+    billTerms: generateText(random, MAX_NOTE_LENGTH),
     isRoundOffEnabled: random.nextBoolean(0.5),
   });
 

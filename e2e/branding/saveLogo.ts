@@ -11,8 +11,7 @@ export async function saveLogo(owner: ShopClient, path = LOGO_PATH) {
   const body = new FormData();
   body.append('file', new Blob([readFileSync(path)]));
   const { data } = await owner.http.post<FileUploadResponse>('/files', body);
-  const [storedShop] = await owner.pullRecords('shop');
-  if (!storedShop) throw new Error(`Shop ${owner.session.shopId} has no shop record`);
+  const storedShop = await owner.pullShop();
   const shop = { ...storedShop, logoFileId: data.fileId };
   await owner.saveRecords([shop]);
   return shop;

@@ -25,7 +25,7 @@ export const shop = buildShop({
 
 export const customer = buildCustomer({ name: 'रमेश पाटील', village: 'न्हावरे' });
 
-const GOODS = [
+const SAMPLE_PRODUCTS = [
   {
     name: 'युरिया, 45 किलो',
     manufacturer: 'Deccan Fertilizers',
@@ -51,9 +51,12 @@ const GOODS = [
 ] as const;
 
 /** Builds a discounted bill with three tax rates. Line N has the batch number `LOT-N`, from 1001. */
-export function buildSampleBill(lineCount = GOODS.length as number) {
+export function buildSampleBill(lineCount = SAMPLE_PRODUCTS.length as number) {
   const lines = Array.from({ length: lineCount }, (_, index) => {
-    const product = buildProduct({ categoryId: createId(), ...GOODS[index % GOODS.length] });
+    const product = buildProduct({
+      categoryId: createId(),
+      ...SAMPLE_PRODUCTS[index % SAMPLE_PRODUCTS.length],
+    });
     const batch = buildBatch({
       productId: product.id,
       batchNumber: `LOT-${1001 + index}`,

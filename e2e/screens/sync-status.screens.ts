@@ -2,7 +2,7 @@ import { commonMessages } from '~/shared/i18n/core';
 import { messages } from '~/view/sync-status/locales';
 
 import { expect, type ScreenState } from '../support';
-import { refuseCustomers } from '../support/refuseCustomers';
+import { rejectCustomerPushes } from '../support/rejectCustomerPushes';
 
 /** Adds a customer through the form, then opens the sync status. */
 const saveCustomer: ScreenState['reach'] = async ({ app, page, shops }) => {
@@ -33,7 +33,7 @@ export const screens: ScreenState[] = [
     name: 'failed',
     async reach(context) {
       const { app, page } = context;
-      await refuseCustomers(page);
+      await rejectCustomerPushes(page);
       await saveCustomer(context);
       await expect(page.getByText(app.getTranslator(messages)('invalid_record'))).toBeVisible();
     },

@@ -16,8 +16,7 @@ import type { ShopFactory } from '../support/ShopFactory';
 /** Creates a shop with low, near-expiry, expired and negative stock, and one partly paid bill. */
 export async function createSampleInventory(shops: ShopFactory) {
   const owner = await shops.createShop();
-  const [shop] = await owner.pullRecords('shop');
-  if (!shop) throw new Error('POST /shops stored no shop record');
+  const shop = await owner.pullShop();
   const categories = await owner.pullRecords('category');
   const today = getCalendarDate(Date.now());
   const records: RecordInput[] = [];
@@ -37,10 +36,18 @@ export async function createSampleInventory(shops: ShopFactory) {
     return batch;
   }
 
-  const bagged = { unit: 'bag', gstRate: 5, isTaxInclusive: true, hsn: '3105' } as const;
-  const urea = addProduct('fertilizer', { ...bagged, name: 'Urea, 45 kg', salePricePaise: 26_650 });
+  const bagFields = { unit: 'bag', gstRate: 5, isTaxInclusive: true, hsn: '3105' } as const;
+  const urea = addProduct('fertilizer', {
+    ...bagFields,
+    name: 'Urea, 45 kg',
+    salePricePaise: 26_650,
+  });
   addBatch(urea.id, 120);
-  const dap = addProduct('fertilizer', { ...bagged, name: 'DAP, 50 kg', salePricePaise: 135_000 });
+  const dap = addProduct('fertilizer', {
+    ...bagFields,
+    name: 'DAP, 50 kg',
+    salePricePaise: 135_000,
+  });
   addBatch(dap.id, 4);
 
   const pesticide = addProduct('pesticide', {

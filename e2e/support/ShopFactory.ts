@@ -1,8 +1,8 @@
 import type { ShopCreateRequest } from '~/shared/api';
 
 import { createPhoneNumber } from '../../dev/api/createPhoneNumber';
+import { createSampleShop } from '../../dev/api/createSampleShop';
 import type { DevApi } from '../../dev/api/DevApi';
-import { SAMPLE_SHOP_DETAILS } from '../../dev/api/sampleShopDetails';
 import { ShopClient } from '../../dev/api/ShopClient';
 import { pushDemoRecords } from '../../dev/demo';
 import { buildBatch, buildCustomer, buildProduct, buildStockMovement } from '../../dev/factories';
@@ -13,21 +13,16 @@ export class ShopFactory {
   constructor(private readonly api: DevApi) {}
 
   /** Creates a shop that holds only its four categories. Returns the owner's device, letter O. */
-  async createShop(details: Partial<ShopCreateRequest> = {}): Promise<ShopClient> {
-    const phone = details.phone ?? createPhoneNumber();
-    return ShopClient.createShop(this.api, await this.api.signIn(phone), {
-      ...SAMPLE_SHOP_DETAILS,
-      phone,
-      ...details,
-    });
+  createShop(details: Partial<ShopCreateRequest> = {}): Promise<ShopClient> {
+    return createSampleShop(this.api, details);
   }
 
   /** Creates a shop with one product (₹100 plus 18% GST), one batch of 10 and one customer. */
   async createStockedShop(details: Partial<ShopCreateRequest> = {}) {
     const owner = await this.createShop(details);
-    const [shop] = await owner.pullRecords('shop');
+    const shop = await owner.pullShop();
     const [category] = await owner.pullRecords('category');
-    if (!shop || !category) throw new Error('POST /shops stored no shop or no category record');
+    if (!category) throw new Error(`Shop ${shop.id} has no category record`);
 
     const product = buildProduct({ categoryId: category.id });
     const batch = buildBatch({ productId: product.id });

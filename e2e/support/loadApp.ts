@@ -1,6 +1,6 @@
 import { expect, type Page, type Response } from '@playwright/test';
 
-const RETRY_TIMEOUT_MS = 60_000;
+const RETRY_TIMEOUT_MILLISECONDS = 60_000;
 
 async function navigateOnce(page: Page, path: string): Promise<void> {
   const failedBundleUrls: string[] = [];
@@ -22,7 +22,7 @@ async function navigateOnce(page: Page, path: string): Promise<void> {
 /** Navigates to `path`. Retries while Metro cannot bundle, as happens during a file change. */
 export async function loadApp(page: Page, path: string): Promise<void> {
   await expect(() => navigateOnce(page, path)).toPass({
-    timeout: RETRY_TIMEOUT_MS,
+    timeout: RETRY_TIMEOUT_MILLISECONDS,
     intervals: [500, 3000],
   });
 }

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-const SAMPLE_INTERVAL_MS = 150;
+const SAMPLE_INTERVAL_MILLISECONDS = 150;
 const MAX_SAMPLE_COUNT = 12;
 
-/** Waits for fonts and transitions. Gives up without an error on a state that animates forever. */
+/** Waits for fonts and transitions. Resolves without an error after `MAX_SAMPLE_COUNT` samples. */
 export async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(
     async ({ intervalMs, maxSampleCount }) => {
@@ -17,6 +17,6 @@ export async function waitForStableLayout(page: Page): Promise<void> {
         );
       }
     },
-    { intervalMs: SAMPLE_INTERVAL_MS, maxSampleCount: MAX_SAMPLE_COUNT }
+    { intervalMs: SAMPLE_INTERVAL_MILLISECONDS, maxSampleCount: MAX_SAMPLE_COUNT }
   );
 }

@@ -1,7 +1,7 @@
 import { appendFileSync } from 'node:fs';
 
 import { test } from '..';
-import { listScreenStates } from '../catalogue';
+import { listScreenStates } from '../listScreenStates';
 import { waitForStableLayout } from '../waitForStableLayout';
 import { enlargeText } from './enlargeText';
 import type { ScreenshotOptions } from './options';

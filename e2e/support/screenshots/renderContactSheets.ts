@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { splitIntoBatches } from '~/shared/lib';
 import { CHROMIUM_PATH } from '../../../dev/chromiumPath';
 
 const COLUMN_COUNT = 4;
@@ -21,10 +22,8 @@ export async function renderContactSheets(imagePaths: string[], sheetName: strin
   const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
   const page = await browser.newPage();
   const sheetPaths: string[] = [];
-  for (let offset = 0; offset < imagePaths.length; offset += IMAGES_PER_SHEET) {
-    const figures = imagePaths
-      .slice(offset, offset + IMAGES_PER_SHEET)
-      .map((imagePath) => renderFigure(imagePath, scale));
+  for (const batch of splitIntoBatches(imagePaths, IMAGES_PER_SHEET)) {
+    const figures = batch.map((imagePath) => renderFigure(imagePath, scale));
     const columnCount = Math.min(COLUMN_COUNT, figures.length);
     await page.setContent(`
       <main style="display:inline-grid;grid-template-columns:repeat(${columnCount},max-content);

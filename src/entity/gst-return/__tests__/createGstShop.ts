@@ -6,7 +6,7 @@ import type { RecordInput } from '~/shared/storage/core';
 import {
   buildBatch,
   buildBill,
-  buildLineReturn,
+  buildFirstLineReturn,
   buildProduct,
   createTestShop,
   DEFAULT_DATE,
@@ -34,7 +34,7 @@ export async function createGstShop(shopOverrides: Partial<ShopRecord> = {}) {
 
   async function returnFirstLine(bill: RecordInput<BillRecord>) {
     const identity = { id: createId(), date: DEFAULT_DATE, deviceLetter: 'O', sequence: 1 };
-    await store.save(() => [buildLineReturn(bill, identity)]);
+    await store.save(() => [buildFirstLineReturn(bill, identity)]);
   }
 
   const readReturn = () => readGstReturn(store, JANUARY);

@@ -24,13 +24,13 @@ export function isLedgerRecord(record: ImmutableRecord): record is LedgerRecord 
 }
 
 export function createLedgerEntry(record: LedgerRecord): LedgerEntry {
-  const common = { id: record.id, date: record.date, recordedAt: record.recordedAt };
+  const commonFields = { id: record.id, date: record.date, recordedAt: record.recordedAt };
   switch (record.type) {
     case 'bill': {
       const { type, number, billType, totalPaise, lines } = record;
       return {
         type,
-        ...common,
+        ...commonFields,
         number,
         billType,
         amountPaise: totalPaise,
@@ -39,21 +39,26 @@ export function createLedgerEntry(record: LedgerRecord): LedgerEntry {
     }
     case 'salesReturn': {
       const { type, number, billId, billDate, totalPaise } = record;
-      return { type, ...common, number, billId, billDate, amountPaise: totalPaise };
+      return { type, ...commonFields, number, billId, billDate, amountPaise: totalPaise };
     }
     case 'payment': {
       const { type, amountPaise, mode, billId } = record;
-      return { type, ...common, amountPaise, mode, billId };
+      return { type, ...commonFields, amountPaise, mode, billId };
     }
     case 'refund':
-      return { type: record.type, ...common, amountPaise: record.amountPaise, mode: record.mode };
+      return {
+        type: record.type,
+        ...commonFields,
+        amountPaise: record.amountPaise,
+        mode: record.mode,
+      };
     case 'billCancellation': {
       const { type, billId, billDate, reason } = record;
-      return { type, ...common, billId, billDate, reason };
+      return { type, ...commonFields, billId, billDate, reason };
     }
     case 'paymentVoid': {
       const { type, paymentId, paymentDate, reason } = record;
-      return { type, ...common, paymentId, paymentDate, reason };
+      return { type, ...commonFields, paymentId, paymentDate, reason };
     }
   }
 }

@@ -6,7 +6,7 @@ import {
   buildBillCancellation,
   buildDraft,
   buildDraftLine,
-  buildLineReturn,
+  buildFirstLineReturn,
   createTestShop,
 } from '../../../../dev/factories';
 import { getPeriod, getSales, listSalesBreakdown, readSalesReport } from '../core';
@@ -20,7 +20,7 @@ async function createShopWithBills() {
   const nonGstBill = buildBill({ ...sale, date: '2027-01-05', sequence: 2, billType: 'NON_GST' });
   const identity = { id: createId(), date: '2027-01-11', deviceLetter: 'O', sequence: 1 };
   await store.save(() => [gstBill, nonGstBill]);
-  return { store, gstBill, salesReturn: buildLineReturn(gstBill, identity) };
+  return { store, gstBill, salesReturn: buildFirstLineReturn(gstBill, identity) };
 }
 
 test('splits sales into GST and non-GST', async () => {

@@ -4,7 +4,7 @@ import {
   buildBatch,
   buildBill,
   buildBillCancellation,
-  buildLineReturn,
+  buildFirstLineReturn,
   buildStockMovement,
   createTestShop,
 } from '../../../../dev/factories';
@@ -27,7 +27,7 @@ async function createTradingShop(costPaise: number | null = 8000) {
     buildStockMovement(batch, { date: '2026-12-25', quantityMilli: -1000, reason: 'damaged' }),
     keptBill,
     returnedBill,
-    buildLineReturn(returnedBill, identity),
+    buildFirstLineReturn(returnedBill, identity),
   ]);
   return { store, batch, keptBill, returnedBill };
 }

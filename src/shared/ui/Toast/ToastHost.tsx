@@ -6,7 +6,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useToastStore } from './useToast';
 
-const DURATIONS_MS = { success: 2500, error: 5000 };
+const DURATIONS_MILLISECONDS = { success: 2500, error: 5000 };
 
 /** Anchored at the top, where neither the keyboard nor a pinned button is, and ignores touches. */
 export function ToastHost() {
@@ -19,7 +19,7 @@ export function ToastHost() {
         key={toast.id}
         visible
         elevation={0}
-        duration={DURATIONS_MS[toast.kind]}
+        duration={DURATIONS_MILLISECONDS[toast.kind]}
         onDismiss={() => useToastStore.setState({ toast: null })}
         wrapperStyle={{ top: insets.top, bottom: 'auto', paddingBottom: 0 }}
         style={{ borderRadius: 12, marginHorizontal: 16 }}>

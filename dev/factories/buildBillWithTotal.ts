@@ -1,8 +1,4 @@
-import type { OpeningBalanceRecord } from '~/shared/api';
-import type { RecordInput } from '~/shared/storage/core';
-
 import { buildBill, type BillOptions } from './buildBillRecords';
-import { DEFAULT_DATE } from './buildRecords';
 
 type Catalogue = Pick<BillOptions, 'shop' | 'customer'> &
   Pick<BillOptions['lines'][number], 'product' | 'batch'>;
@@ -15,12 +11,4 @@ export function buildBillWithTotal(
 ) {
   const lines = [{ product, batch, ratePaise: totalPaise }];
   return buildBill({ shop, customer, billType: 'NON_GST', lines, ...options });
-}
-
-export function buildOpeningBalance(
-  customer: { id: string },
-  amountPaise: number,
-  date = DEFAULT_DATE
-): RecordInput<OpeningBalanceRecord> {
-  return { type: 'openingBalance', id: customer.id, isDeleted: false, amountPaise, date };
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { PushRequest } from '~/shared/api';
 
 /** Answers 422 to each push that holds a customer, as a server with a stricter rule would. */
-export async function refuseCustomers(page: Page): Promise<void> {
+export async function rejectCustomerPushes(page: Page): Promise<void> {
   await page.route('**/sync/push', async (route) => {
     const { records } = route.request().postDataJSON() as PushRequest;
     const rejections = records.flatMap(({ type, id }, index) =>
