@@ -1,17 +1,22 @@
 import { DefaultTheme, type Theme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as DefaultPaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { FONT_FAMILIES } from './typography';
 import type { Colors } from './useColors';
 
+/** Paper's Babel plugin does not map `MD3DarkTheme`, so importing it bundles every component. */
 export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const { background, surface } = colors;
   return {
-    ...baseTheme,
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular, fontWeight: '400' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultPaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors['on-primary'],
       primaryContainer: colors['primary-container'],
