@@ -75,6 +75,21 @@ test('a customer with opening dues and no phone cannot be reminded', async ({
   await expect(page.getByText('No mobile number, so no reminder can be sent.')).toBeVisible();
 });
 
+test('a name that the search does not find starts the new customer', async ({
+  app,
+  page,
+  shops,
+}) => {
+  const { owner } = await shops.createStockedShop();
+  await app.openSignedIn(owner, '/customers');
+  await page.getByRole('searchbox').fill('सुनीता & Sons');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+
+  await page.getByText('Add customer').click();
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('सुनीता & Sons');
+});
+
 test('deleting archives a customer with dues, who can be restored', async ({
   app,
   page,

@@ -1,4 +1,5 @@
 export * from './core';
+export { parseCustomerQuery } from './model/parseCustomerQuery';
 export { CustomerFields } from './ui/CustomerFields';
 export { CustomerGuard } from './ui/CustomerGuard';
 export { CustomerPicker } from './ui/CustomerPicker';

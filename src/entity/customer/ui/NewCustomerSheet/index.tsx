@@ -1,9 +1,9 @@
 import type { CustomerRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
-import { parsePhone } from '~/shared/lib';
 import { Button, Sheet, useFormSubmit } from '~/shared/ui';
 
 import { messages } from '../../locales';
+import { parseCustomerQuery } from '../../model/parseCustomerQuery';
 import { CustomerFields } from '../CustomerFields';
 import { useCustomerForm } from '../useCustomerForm';
 
@@ -16,8 +16,7 @@ interface NewCustomerSheetProps {
 
 export function NewCustomerSheet({ query, onSaved, onClose }: NewCustomerSheetProps) {
   const t = useTranslation(messages);
-  const phone = parsePhone(query);
-  const { form, save } = useCustomerForm(phone ? { phone } : { name: query.trim() });
+  const { form, save } = useCustomerForm(parseCustomerQuery(query));
   const submit = useFormSubmit(form, async (values) => onSaved(await save(values)));
   return (
     <Sheet

@@ -1,12 +1,18 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
-import { CustomerFields, customerMessages, useCustomerForm } from '~/entity/customer';
+import {
+  CustomerFields,
+  customerMessages,
+  parseCustomerQuery,
+  useCustomerForm,
+} from '~/entity/customer';
 import { useTranslation } from '~/shared/i18n';
 import { Button, Screen, useFormSubmit, useUnsavedChangesGuard } from '~/shared/ui';
 
 export function NewCustomerView() {
   const t = useTranslation(customerMessages);
-  const { form, save } = useCustomerForm({});
+  const { query = '' } = useLocalSearchParams<{ query?: string }>();
+  const { form, save } = useCustomerForm(parseCustomerQuery(query));
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
   const submit = useFormSubmit(form, async (values) => {
     const { id } = await save(values);

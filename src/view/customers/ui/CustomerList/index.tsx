@@ -53,7 +53,7 @@ export function CustomerList({ query, filter, order, onClearFilter }: CustomerLi
         <Button
           variant="secondary"
           label={t('add')}
-          onPress={() => router.navigate('/customers/new')}
+          onPress={() => router.navigate({ pathname: '/customers/new', params: { query } })}
         />
       )}
     </NoResults>
