@@ -3,7 +3,9 @@ export {
   findBillsBySequence,
   type BillReference,
 } from './api/billNumberProjection';
+export { canIssueGstBill } from './model/canIssueGstBill';
 export * from './model/computeBillTotals';
+export { computeUnitTotals } from './model/computeUnitTotals';
 export * from './model/createBillRecord';
 export * from './model/formatBillNumber';
 export { getBillBalance } from './api/getBillBalance';

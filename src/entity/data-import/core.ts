@@ -4,4 +4,4 @@ export { fieldMessages } from './locales/fields';
 export { createTemplate } from './model/createTemplate';
 export * from './model/findTable';
 export { formatProblem, formatRefusal } from './model/formatProblem';
-export { isError } from './model/RowReader';
+export { isBlockingProblem } from './model/RowReader';

@@ -6,7 +6,7 @@ export { getImageUri, readImage } from './api/readImage';
 export { readPrintOptions } from './api/readPrintOptions';
 export { createBillDocument } from './model/createBillDocument';
 export type { PrintOptions, PrintSettings } from './model/PrintOptions';
-export type { PrintedBill } from './model/SaleDocument';
+export type { PrintedBill } from './model/PrintedSale';
 export { readStatement } from './api/readStatement';
 export { messages as documentMessages } from './locales';
 export type { Statement } from './model/buildStatement';

@@ -4,7 +4,7 @@ export { deleteCategory } from './api/deleteCategory';
 export { getBatchStock } from './api/getBatchStock';
 export { getInventory, type Inventory } from './api/getInventory';
 export { getProductKey, hasDuplicateProduct } from './api/hasDuplicateProduct';
-export { hasSales } from './api/hasSales';
+export { isProductBilled } from './api/isProductBilled';
 export { countCategoryProducts, listCategories } from './api/listCategories';
 export { listProductBatches } from './api/listProductBatches';
 export { readBatchDates, readBatchMovements, type BatchMovement } from './api/readBatchMovements';

@@ -21,7 +21,7 @@ export { mergeLines } from './model/mergeLines';
 export * from './model/period';
 export { getMarginPercent, sumMargins, type ProductSales } from './model/productSales';
 export * from './model/Report';
-export { negateAmount, type DocumentLine, type SaleDocument } from './model/saleDocument';
+export { negateAmount, type DocumentLine, type SaleDocument } from './model/SaleDocument';
 export {
   getStockValue,
   STOCK_QUANTITY_FIELDS,

@@ -45,9 +45,14 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
+/** Returns the `YYYY-MM` of `date`. */
+export function getMonthKey(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
 export function getMonthRange(date: CalendarDate): DateRange {
   return {
-    startDate: `${date.slice(0, 7)}-01`,
+    startDate: `${getMonthKey(date)}-01`,
     endDate: convertFromLocalDate(lastDayOfMonth(parseISO(date))),
   };
 }

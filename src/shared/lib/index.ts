@@ -9,5 +9,6 @@ export * from './limits';
 export * from './parseIdentifier';
 export * from './parseNumber';
 export * from './replaceInvalidCharacters';
-export * from './sortByName';
+export * from './sorting';
+export * from './truncateText';
 export * from './yieldToEventLoop';

@@ -1,3 +1,4 @@
+import { getOrCreate } from '~/shared/lib';
 import type { Database } from './Database';
 import type { DatabaseReader, IndexDefinition, TableDefinition } from './definitions';
 
@@ -21,8 +22,7 @@ export class Transaction implements DatabaseReader {
   }
 
   setRow<Row>(table: TableDefinition<Row>, id: string, row: Row): void {
-    const rows = this.rowsByTable.get(table) ?? new Map<string, unknown>();
-    this.rowsByTable.set(table, rows.set(id, row));
+    getOrCreate(this.rowsByTable, table, () => new Map()).set(id, row);
   }
 
   async readLists<Item>(index: IndexDefinition<Item>, keys: Iterable<string>) {
@@ -34,8 +34,7 @@ export class Transaction implements DatabaseReader {
   }
 
   setList<Item>(index: IndexDefinition<Item>, key: string, items: readonly Item[]): void {
-    const lists = this.listsByIndex.get(index) ?? new Map<string, readonly unknown[]>();
-    this.listsByIndex.set(index, lists.set(key, items));
+    getOrCreate(this.listsByIndex, index, () => new Map()).set(key, items);
   }
 
   async appendItems<Item>(index: IndexDefinition<Item>, itemsByKey: Map<string, Item[]>) {

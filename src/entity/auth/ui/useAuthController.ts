@@ -1,3 +1,4 @@
+import { getOrCreate } from '~/shared/lib';
 import { useServices, type Services } from '~/shared/services';
 import { setActiveShopStore } from '~/shared/storage';
 
@@ -5,19 +6,17 @@ import { AuthController } from '../api/AuthController';
 
 const controllersByServices = new WeakMap<Services, AuthController>();
 
-function getController(services: Services): AuthController {
-  const existingController = controllersByServices.get(services);
-  if (existingController) return existingController;
+function createController(services: Services): AuthController {
   const controller = new AuthController(services);
   controller.state.subscribe((state) => {
     if (state.status === 'signedIn') setActiveShopStore(state.shop.store);
   });
-  controllersByServices.set(services, controller);
+
   void controller.restoreSession();
   return controller;
 }
 
 /** Returns the app's one controller. The first call starts restoring the stored session. */
 export function useAuthController(): AuthController {
-  return getController(useServices());
+  return getOrCreate(controllersByServices, useServices(), createController);
 }

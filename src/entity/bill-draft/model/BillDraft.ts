@@ -1,3 +1,4 @@
+import { canIssueGstBill } from '~/entity/bill/core';
 import type { BillType, PaymentMode, ShopRecord } from '~/shared/api';
 import { createId, type CalendarDate } from '~/shared/lib';
 
@@ -38,10 +39,6 @@ export interface BillDraft {
   lines: DraftLine[];
   discountPaise: number;
   payment: DraftPayment;
-}
-
-function canIssueGstBill(shop: Pick<ShopRecord, 'gstin' | 'isComposition'>): boolean {
-  return shop.gstin !== null && !shop.isComposition;
 }
 
 /** Returns an empty walk-in cash bill, of `preferredType` if the shop may issue that type. */

@@ -6,6 +6,7 @@ import {
   amountSchema,
   createTextSchema,
   gstinSchema,
+  gstinStateCheck,
   makeOptional,
   phoneSchema,
 } from '~/shared/ui/core';
@@ -21,10 +22,7 @@ export const customerSchema = z
     stateCode: z.string(),
     address: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
   })
-  .refine(({ gstin, stateCode }) => gstin === null || gstin.startsWith(stateCode), {
-    path: ['gstin'],
-    message: 'gstinStateMismatch',
-  })
+  .check(gstinStateCheck)
   .transform(({ openingAmount, openingKind, ...details }) => {
     const amountPaise = openingAmount ?? 0;
     return { details, openingBalancePaise: openingKind === 'dues' ? amountPaise : 0 - amountPaise };

@@ -37,7 +37,7 @@ export interface Problem {
   value: string;
 }
 
-export function isError({ code }: Problem): boolean {
+export function isBlockingProblem({ code }: Problem): boolean {
   return ERROR_CODES.some((errorCode) => errorCode === code);
 }
 
@@ -52,7 +52,7 @@ export class RowReader {
   ) {}
 
   get hasError(): boolean {
-    return this.problems.some(isError);
+    return this.problems.some(isBlockingProblem);
   }
 
   getText(field: ImportField): string {

@@ -30,13 +30,13 @@ function splitDate(text: string): string[] {
     .filter(Boolean);
 }
 
-const isNumber = (part = '') => /^\d+$/.test(part);
+const isDigitText = (part = '') => /^\d+$/.test(part);
 
 /** Returns the parts as year, month and optional day. Numbers are day first unless the year leads. */
 function orderParts(parts: string[]): string[] {
   const [first = '', second = '', third = ''] = parts;
   if (/^\d{4}$/.test(first)) return parts;
-  return parts.length === 3 && !isNumber(first) ? [third, first, second] : [...parts].reverse();
+  return parts.length === 3 && !isDigitText(first) ? [third, first, second] : [...parts].reverse();
 }
 
 /** Parses a date or a month, which expires on its last day. Returns null for any other `text`. */
@@ -46,7 +46,7 @@ export function parseExpiry(text: string): CalendarDate | null {
   const [yearText = '', monthText = '', dayText] = orderParts(parts);
   if (parts.length > 3 || !/^(20)?\d{2}$/.test(yearText)) return null;
   const year = 2000 + Number(yearText.slice(-2));
-  const month = isNumber(monthText) ? Number(monthText) : parseMonthName(monthText);
+  const month = isDigitText(monthText) ? Number(monthText) : parseMonthName(monthText);
   const day = Number(dayText ?? 1);
   if (!isExists(year, month - 1, day)) return null;
   const date = [year, month, day].map((part) => String(part).padStart(2, '0')).join('-');
@@ -57,7 +57,7 @@ export function parseExpiry(text: string): CalendarDate | null {
 export function getDateOrder(text: string): 'monthFirst' | 'ambiguous' | 'other' {
   const parts = splitDate(text);
   const [first = 0, second = 0] = parts.map(Number);
-  if (parts.length !== 3 || !parts.every(isNumber) || first > 12 || first === second)
+  if (parts.length !== 3 || !parts.every(isDigitText) || first > 12 || first === second)
     return 'other';
   return second > 12 ? 'monthFirst' : 'ambiguous';
 }

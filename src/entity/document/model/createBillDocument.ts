@@ -6,7 +6,7 @@ import { layOutSaleDocument } from './layOutSaleDocument';
 import type { PrintOptions } from './PrintOptions';
 import { renderAmountRow } from './renderAmountRow';
 import { renderPaymentCode } from './renderPaymentCode';
-import type { PrintedBill } from './SaleDocument';
+import type { PrintedBill } from './PrintedSale';
 
 /** CGST Rule 5(1)(f) prescribes these words, so they are not translated. */
 const COMPOSITION_NOTICE = 'Composition taxable person, not eligible to collect tax on supplies';

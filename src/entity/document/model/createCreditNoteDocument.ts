@@ -6,7 +6,7 @@ import { messages } from '../locales';
 import { createDocumentText } from './createDocumentText';
 import { layOutSaleDocument } from './layOutSaleDocument';
 import type { PrintOptions } from './PrintOptions';
-import type { PrintedBill } from './SaleDocument';
+import type { PrintedBill } from './PrintedSale';
 
 export interface CreditNote {
   salesReturn: Pick<

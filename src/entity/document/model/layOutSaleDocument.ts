@@ -15,7 +15,7 @@ import { renderLineList } from './renderLineList';
 import { renderLineTable } from './renderLineTable';
 import { listSellerDetails, renderBuyer, renderInlineList, renderLicences } from './renderParties';
 import { renderTaxTable, renderTotals } from './renderTotals';
-import type { SaleDocument } from './SaleDocument';
+import type { PrintedSale } from './PrintedSale';
 
 function renderStamp(date: string, { t, translateBill, formatDate }: DocumentText): Html {
   return html`<div class="stamp">
@@ -24,7 +24,7 @@ function renderStamp(date: string, { t, translateBill, formatDate }: DocumentTex
   </div>`;
 }
 
-function renderSupply({ buyer, seller }: SaleDocument, { t, formatState }: DocumentText): Html {
+function renderSupply({ buyer, seller }: PrintedSale, { t, formatState }: DocumentText): Html {
   const { stateCode } = buyer ?? seller;
   return html`<div class="supply">
     <p class="caption">${t('placeOfSupply')}</p>
@@ -33,7 +33,7 @@ function renderSupply({ buyer, seller }: SaleDocument, { t, formatState }: Docum
   </div>`;
 }
 
-function renderSummary(sale: SaleDocument, text: DocumentText): Html {
+function renderSummary(sale: PrintedSale, text: DocumentText): Html {
   const words = formatAmountInWords(sale.totalPaise, text.language);
   return html`<div class="summary">
     <div class="notes">
@@ -64,7 +64,7 @@ function renderSignatures(signatureDataUri: string | null, { t }: DocumentText):
 }
 
 export function layOutSaleDocument(
-  sale: SaleDocument,
+  sale: PrintedSale,
   options: PrintOptions,
   text: DocumentText
 ): PrintableDocument {

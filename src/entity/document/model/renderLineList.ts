@@ -5,7 +5,7 @@ import { formatMoney } from '~/shared/lib';
 import type { DocumentText } from './createDocumentText';
 import { renderAmountRow } from './renderAmountRow';
 import { renderInlineList } from './renderParties';
-import type { PrintedBill } from './SaleDocument';
+import type { PrintedBill } from './PrintedSale';
 
 function renderLine(line: BillLine, isGst: boolean, text: DocumentText): Html {
   const { t, translateBill, formatDate, formatQuantityWithUnit } = text;

@@ -11,7 +11,7 @@ import { formatMoney } from '~/shared/lib';
 
 import type { DocumentText } from './createDocumentText';
 import { renderInlineList } from './renderParties';
-import type { PrintedBill } from './SaleDocument';
+import type { PrintedBill } from './PrintedSale';
 
 function renderCaptioned(value: HtmlValue, caption: HtmlValue): Html {
   return html`${value}${caption && html`<p class="caption">${caption}</p>`}`;

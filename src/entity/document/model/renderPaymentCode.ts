@@ -1,7 +1,7 @@
 import { createUpiLink } from '~/entity/ledger/core';
 import type { BillSeller } from '~/shared/api';
 import { html, renderQrCode, type Html } from '~/shared/document/core';
-import { formatMoney } from '~/shared/lib';
+import { formatMoney, truncateText } from '~/shared/lib';
 
 import type { DocumentText } from './createDocumentText';
 
@@ -15,7 +15,7 @@ export function renderPaymentCode(
   { t }: DocumentText
 ): Html | null {
   if (!upiId || amountPaise <= 0) return null;
-  const payeeName = Array.from(name).slice(0, MAX_PAYEE_NAME_LENGTH).join('');
+  const payeeName = truncateText(name, MAX_PAYEE_NAME_LENGTH);
   return html`<div class="payment-code">
     ${renderQrCode(createUpiLink({ upiId, payeeName, amountPaise, note }))}
     <div>

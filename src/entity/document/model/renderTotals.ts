@@ -4,7 +4,7 @@ import { formatMoney, sumItems } from '~/shared/lib';
 
 import type { DocumentText } from './createDocumentText';
 import { renderAmountRow } from './renderAmountRow';
-import type { PrintedBill } from './SaleDocument';
+import type { PrintedBill } from './PrintedSale';
 
 const INTER_STATE_TAXES = [{ name: 'IGST', field: 'igstPaise', rateShare: 1 }] as const;
 const INTRA_STATE_TAXES = [

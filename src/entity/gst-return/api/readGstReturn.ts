@@ -1,3 +1,4 @@
+import { canIssueGstBill } from '~/entity/bill/core';
 import { readSaleDocuments } from '~/entity/report/core';
 import { sumItems, yieldToEventLoop, type DateRange } from '~/shared/lib';
 import { listHistoryDates, type ScanOptions, type ShopStore } from '~/shared/storage/core';
@@ -29,8 +30,8 @@ export async function readGstReturn(
 ): Promise<GstReturn> {
   const documents = await readSaleDocuments(store, listHistoryDates(store, range), options);
   const lines = listGstLines(documents, (id) => store.catalogue.product.get(id)?.hsn ?? null);
-  const { gstin, isComposition } = store.shop;
-  const isReturnRequired = lines.length > 0 || (gstin !== null && !isComposition);
+  const { gstin } = store.shop;
+  const isReturnRequired = lines.length > 0 || canIssueGstBill(store.shop);
   const tables = isReturnRequired
     ? [
         ...createSupplyTables(lines),

@@ -1,6 +1,6 @@
 import { createReportTable, mergeLines } from '~/entity/report/core';
 import type { Unit } from '~/shared/api';
-import { compareStrings } from '~/shared/lib';
+import { compareStrings, truncateText } from '~/shared/lib';
 
 import { cessColumn, rateColumn, taxableColumn, type GstColumn } from './columns';
 import type { GstLine } from './gstLines';
@@ -31,7 +31,7 @@ const columns: GstColumn[] = [
   {
     header: 'Description',
     kind: 'text',
-    getValue: (line) => Array.from(line.name).slice(0, MAX_DESCRIPTION_LENGTH).join(''),
+    getValue: (line) => truncateText(line.name, MAX_DESCRIPTION_LENGTH),
   },
   { header: 'UQC', kind: 'text', getValue: (line) => UQC_BY_UNIT[line.unit] },
   { header: 'Total Quantity', kind: 'quantity', getValue: (line) => line.quantityMilli },

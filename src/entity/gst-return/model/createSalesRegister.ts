@@ -1,3 +1,4 @@
+import { canIssueGstBill } from '~/entity/bill/core';
 import {
   createReportTable,
   mergeLines,
@@ -17,7 +18,7 @@ interface RegisterRow extends SaleDocument {
 
 /** Whether a shop that must charge GST issued `bill` without it. */
 export function isUnreportedBill({ billType, seller }: BillRecord): boolean {
-  return billType === 'NON_GST' && seller.gstin !== null && !seller.isComposition;
+  return billType === 'NON_GST' && canIssueGstBill(seller);
 }
 
 /** The round-off is in the first row of a document only, so that every column can be summed. */

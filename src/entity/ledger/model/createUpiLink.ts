@@ -1,4 +1,4 @@
-import { formatDecimalAmount } from '~/shared/lib';
+import { formatDecimalAmount, truncateText } from '~/shared/lib';
 
 const MAX_UPI_NOTE_LENGTH = 50;
 
@@ -17,7 +17,7 @@ export function createUpiLink({ upiId, payeeName, amountPaise, note = '' }: UpiR
     pn: payeeName,
     am: amountPaise > 0 ? formatDecimalAmount(amountPaise) : '',
     cu: 'INR',
-    tn: Array.from(note).slice(0, MAX_UPI_NOTE_LENGTH).join(''),
+    tn: truncateText(note, MAX_UPI_NOTE_LENGTH),
   };
   const query = Object.entries(parameters)
     .filter(([, value]) => value !== '')

@@ -3,7 +3,7 @@ import type { ShopStore } from '~/shared/storage/core';
 
 import { computeAdjustedStock, type StockAdjustment } from '../model/stockAdjustment';
 import { getBatchStock } from './getBatchStock';
-import { requireBatch } from './requireBatch';
+import { getBatch } from './getBatch';
 
 /** Saves nothing if the stock stays the same. Rejects a removal of more than the batch holds. */
 export async function adjustStock(
@@ -12,7 +12,7 @@ export async function adjustStock(
   adjustment: StockAdjustment
 ): Promise<void> {
   await store.save(() => {
-    const { productId, costPaise } = requireBatch(store, batchId);
+    const { productId, costPaise } = getBatch(store, batchId);
     const stockMilli = getBatchStock(store, batchId);
     const adjustedMilli = computeAdjustedStock(stockMilli, adjustment);
     if (adjustedMilli < 0) {

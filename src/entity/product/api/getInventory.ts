@@ -8,7 +8,7 @@ import { createExpiryClassifier } from '../model/expiry';
 import { createProductStock, type ProductStock, type StockStatus } from '../model/ProductStock';
 import { stockTable } from '../model/stockTables';
 import { getBatchStock } from './getBatchStock';
-import { hasSales } from './hasSales';
+import { isProductBilled } from './isProductBilled';
 import { listProductBatches } from './listProductBatches';
 import { listSortedProducts } from './listSortedProducts';
 
@@ -41,7 +41,7 @@ function computeInventory(store: ShopStore, cache: InventoryCache): Inventory {
       }))
     );
   const allProducts = listSortedProducts(store)
-    .filter((product) => !product.isDeleted || hasSales(store, product.id))
+    .filter((product) => !product.isDeleted || isProductBilled(store, product.id))
     .map((product) =>
       getOrCreate(cache.stockByProductId, product.id, () => computeProductStock(product))
     );

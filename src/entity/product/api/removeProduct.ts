@@ -1,12 +1,12 @@
 import type { ShopStore } from '~/shared/storage/core';
 
-import { hasSales } from './hasSales';
-import { requireProduct } from './requireProduct';
+import { isProductBilled } from './isProductBilled';
+import { getProduct } from './getProduct';
 
 /** Archives a product that a bill uses, and deletes any other. */
 export async function removeProduct(store: ShopStore, productId: string): Promise<void> {
   await store.save(() => {
-    const isArchived = hasSales(store, productId);
-    return [{ ...requireProduct(store, productId), isArchived, isDeleted: !isArchived }];
+    const isArchived = isProductBilled(store, productId);
+    return [{ ...getProduct(store, productId), isArchived, isDeleted: !isArchived }];
   });
 }

@@ -1,9 +1,9 @@
 import type { ShopStore } from '~/shared/storage/core';
 
-import { requireProduct } from './requireProduct';
+import { getProduct } from './getProduct';
 
 export async function restoreProduct(store: ShopStore, productId: string): Promise<void> {
   await store.save(() => [
-    { ...requireProduct(store, productId), isArchived: false, isDeleted: false },
+    { ...getProduct(store, productId), isArchived: false, isDeleted: false },
   ]);
 }

@@ -1,14 +1,11 @@
 import type { BatchRecord, ProductRecord } from '~/shared/api';
-import { compareStrings, groupItems } from '~/shared/lib';
+import { compareStrings, groupItems, sortByKey } from '~/shared/lib';
 
 const MAX_DATE = '9999-12-31';
 
-/** Sorts by code unit: `localeCompare` is a native call for each comparison on Android. */
+/** The id breaks ties, so that equal names have the same order on every device. */
 export function sortProductsByName(products: readonly ProductRecord[]): ProductRecord[] {
-  return products
-    .map((product) => ({ product, sortKey: `${product.name.toLowerCase()}\n${product.id}` }))
-    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
-    .map(({ product }) => product);
+  return sortByKey(products, ({ name, id }) => `${name.toLowerCase()}\n${id}`);
 }
 
 function compareBatches(left: BatchRecord, right: BatchRecord): number {

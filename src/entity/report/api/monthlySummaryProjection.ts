@@ -1,10 +1,9 @@
-import { groupItems } from '~/shared/lib';
+import { getMonthKey, groupItems } from '~/shared/lib';
 import type { Projection, RecordEffect, Transaction } from '~/shared/storage/core';
 
 import { batchSummary } from '../model/batchSummary';
 import { customerSummary } from '../model/customerSummary';
 import { addEntries, getListKey, type MonthlySummary } from '../model/monthlySummary';
-import { getMonthKey } from '../model/period';
 
 async function updateSummary<Field extends string>(
   transaction: Transaction,

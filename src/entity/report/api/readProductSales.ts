@@ -3,7 +3,7 @@ import type { ScanOptions, ShopStore } from '~/shared/storage/core';
 
 import { batchSummary } from '../model/batchSummary';
 import { createProductSales, type ProductSales } from '../model/productSales';
-import { groupBatchesByProduct } from './groupBatchesByProduct';
+import { resolveProductBatches } from './resolveProductBatches';
 import { readSums } from './readSums';
 
 /** Returns the products sold or returned in `range`, the highest gross margin first. */
@@ -16,7 +16,7 @@ export async function readProductSales(
   const soldBatchIds = Array.from(sumsByBatchId)
     .filter(([, sums]) => sums.soldMilli > 0 || sums.returnedMilli > 0)
     .map(([batchId]) => batchId);
-  return groupBatchesByProduct(store, soldBatchIds)
+  return resolveProductBatches(store, soldBatchIds)
     .map(({ product, batches }) =>
       createProductSales(
         product,

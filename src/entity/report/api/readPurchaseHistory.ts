@@ -3,7 +3,7 @@ import { isDateInRange, sumItems, type DateRange } from '~/shared/lib';
 import { readList, type DatabaseReader, type ScanOptions } from '~/shared/storage/core';
 
 import { mergeLines } from '../model/mergeLines';
-import type { DocumentLine, SaleDocument } from '../model/saleDocument';
+import type { DocumentLine, SaleDocument } from '../model/SaleDocument';
 import { readSaleDocuments } from './readSaleDocuments';
 
 /** Net of returns and without cancelled bills. */

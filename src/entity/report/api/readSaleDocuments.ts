@@ -12,10 +12,10 @@ import {
 
 import {
   compareDocuments,
-  createBillDocument,
-  createCreditNoteDocument,
+  convertBill,
+  convertSalesReturn,
   type SaleDocument,
-} from '../model/saleDocument';
+} from '../model/SaleDocument';
 
 async function readReturnedBill(
   reader: DatabaseReader,
@@ -41,8 +41,8 @@ export async function readSaleDocuments(
       const isCancelled = revokedIds.has(record.id);
       documents.push(
         record.type === 'bill'
-          ? createBillDocument(record, isCancelled)
-          : createCreditNoteDocument(record, await readReturnedBill(reader, record), isCancelled)
+          ? convertBill(record, isCancelled)
+          : convertSalesReturn(record, await readReturnedBill(reader, record), isCancelled)
       );
     }
   }

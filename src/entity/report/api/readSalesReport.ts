@@ -16,7 +16,7 @@ import {
   type Report,
   type ReportTable,
 } from '../model/Report';
-import type { SaleDocument } from '../model/saleDocument';
+import type { SaleDocument } from '../model/SaleDocument';
 import type { Sales } from './getSales';
 import { listSalesBreakdown } from './listSalesBreakdown';
 import { readSaleDocuments } from './readSaleDocuments';

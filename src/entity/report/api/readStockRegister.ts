@@ -1,4 +1,4 @@
-import { addCalendarDays, compareStrings, type DateRange } from '~/shared/lib';
+import { addCalendarDays, compareStrings, sortByKey, type DateRange } from '~/shared/lib';
 import type { ScanOptions, ShopStore } from '~/shared/storage/core';
 
 import { batchSummary, getStockChangeMilli } from '../model/batchSummary';
@@ -8,7 +8,7 @@ import {
   hasStockOrMovement,
   type ProductStockRow,
 } from '../model/stockRegister';
-import { groupBatchesByProduct } from './groupBatchesByProduct';
+import { resolveProductBatches } from './resolveProductBatches';
 import { readSums } from './readSums';
 
 const EARLIEST_DATE = '0000-01-01';
@@ -24,7 +24,8 @@ export async function readStockRegister(
   const rangeSums = await readSums(store, batchSummary, range, options);
   const { emptySums } = batchSummary;
 
-  return groupBatchesByProduct(store, new Set([...earlierSums.keys(), ...rangeSums.keys()]))
+  const batchIds = new Set([...earlierSums.keys(), ...rangeSums.keys()]);
+  const rows = resolveProductBatches(store, batchIds)
     .map(({ product, batches }) => {
       const batchRows = batches
         .map((batch) => {
@@ -35,8 +36,6 @@ export async function readStockRegister(
         .sort((left, right) => compareStrings(left.batch.batchNumber, right.batch.batchNumber));
       return createProductStockRow(product, batchRows);
     })
-    .filter(({ batches }) => batches.length > 0)
-    .sort((left, right) =>
-      compareStrings(left.product.name.toLowerCase(), right.product.name.toLowerCase())
-    );
+    .filter(({ batches }) => batches.length > 0);
+  return sortByKey(rows, ({ product }) => product.name.toLowerCase());
 }

@@ -1,4 +1,10 @@
-import { groupItems, isDateInRange, yieldToEventLoop, type DateRange } from '~/shared/lib';
+import {
+  getMonthKey,
+  groupItems,
+  isDateInRange,
+  yieldToEventLoop,
+  type DateRange,
+} from '~/shared/lib';
 import {
   listHistoryDates,
   scanHistory,
@@ -13,7 +19,6 @@ import {
   type MonthlySummary,
   type Sums,
 } from '../model/monthlySummary';
-import { getMonthKey } from '../model/period';
 
 /**
  * Returns the sums of `summary` over `range`, by id. A month whose records all lie in `range` is

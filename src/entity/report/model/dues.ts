@@ -1,4 +1,4 @@
-import type { CustomerBalance } from '~/entity/ledger/core';
+import { sumRemainingPaise, type CustomerBalance } from '~/entity/ledger/core';
 import type { CustomerRecord } from '~/shared/api';
 import { countDaysBetween, groupItems, sumItems, type CalendarDate } from '~/shared/lib';
 
@@ -42,7 +42,7 @@ export function computeCustomerDues(
   today: CalendarDate
 ): CustomerDues {
   const paiseByBand = { upTo30: 0, upTo90: 0, upTo180: 0, over180: 0 };
-  let unallocatedPaise = sumItems(openDebits, (debit) => debit.remainingPaise) - outstandingPaise;
+  let unallocatedPaise = sumRemainingPaise(openDebits) - outstandingPaise;
   let ageDays = 0;
   for (const { date, remainingPaise } of openDebits) {
     const coveredPaise = Math.min(unallocatedPaise, remainingPaise);

@@ -1,4 +1,4 @@
-import type { DocumentLine } from './saleDocument';
+import type { DocumentLine } from './SaleDocument';
 
 /** Merges the lines of equal key into a copy of the first, with summed quantity and amounts. */
 export function mergeLines<Line extends DocumentLine>(

@@ -55,8 +55,3 @@ export function listPeriods(kind: PeriodKind, range: DateRange): Period[] {
   }
   return periods;
 }
-
-/** Returns the `YYYY-MM` of `date`. */
-export function getMonthKey(date: CalendarDate): string {
-  return date.slice(0, 7);
-}

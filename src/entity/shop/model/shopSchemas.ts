@@ -6,6 +6,7 @@ import {
   createParsedSchema,
   createTextSchema,
   gstinSchema,
+  gstinStateCheck,
   makeOptional,
   phoneSchema,
 } from '~/shared/ui/core';
@@ -28,10 +29,7 @@ export function createShopSetupSchema(t: Translate) {
       stateCode: z.string(),
       billPrefix: createParsedSchema(parseBillPrefix, t('invalidBillPrefix')),
     })
-    .refine(({ gstin, stateCode }) => gstin === null || gstin.startsWith(stateCode), {
-      path: ['gstin'],
-      message: 'gstinStateMismatch',
-    });
+    .check(gstinStateCheck);
 }
 
 export function createShopDetailsSchema(t: Translate) {

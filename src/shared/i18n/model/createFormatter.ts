@@ -1,4 +1,4 @@
-import { formatQuantity } from '~/shared/lib';
+import { formatQuantity, MILLI_PER_UNIT } from '~/shared/lib';
 
 import { stateMessages } from '../locales/states';
 import { unitMessages } from '../locales/units';
@@ -42,7 +42,7 @@ export function createFormatter(language: Language) {
     formatDateTime: (timestamp: number) => formatDateTime(timestamp, language),
     formatUnit: (unit: UnitKey) => translateUnit(unit, { count: 1 }),
     formatQuantityWithUnit: (quantityMilli: number, unit: UnitKey) =>
-      `${formatQuantity(quantityMilli)} ${translateUnit(unit, { count: Math.abs(quantityMilli) / 1000 })}`,
+      `${formatQuantity(quantityMilli)} ${translateUnit(unit, { count: Math.abs(quantityMilli) / MILLI_PER_UNIT })}`,
     formatState: (stateCode: string) =>
       isStateCode(stateCode) ? translateState(stateCode) : stateCode,
   };

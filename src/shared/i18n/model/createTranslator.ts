@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
 
+import { getOrCreate } from '~/shared/lib';
 import type { Catalog, Messages } from './defineMessages';
 import type { Language } from './language';
 
@@ -25,17 +26,14 @@ export type TranslatorOf<M extends { en: Catalog }> = Translator<M['en']>;
 
 const instances = new WeakMap<object, I18n>();
 
-function getInstance(messages: Record<Language, object>): I18n {
-  let instance = instances.get(messages);
-  if (!instance) {
-    // Catalogs are flat, so a dot in a key must not act as the scope separator.
-    instance = new I18n(messages, { defaultSeparator: '|' });
-    // The default interpolation rescans substituted text, and would expand a placeholder inside a
-    // user's text. This one makes a single pass.
-    instance.interpolate = (_instance, message, options) =>
-      message.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(options.values[name]));
-    instances.set(messages, instance);
-  }
+function createInstance(messages: Record<Language, object>): I18n {
+  // Catalogs are flat, so a dot in a key must not act as the scope separator.
+  const instance = new I18n(messages, { defaultSeparator: '|' });
+  // The default interpolation rescans substituted text, and would expand a placeholder inside a
+  // user's text. This one makes a single pass.
+  instance.interpolate = (_instance, message, options) =>
+    message.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(options.values[name]));
+
   return instance;
 }
 
@@ -43,7 +41,7 @@ export function createTranslator<C extends Catalog>(
   messages: Messages<C>,
   language: Language
 ): Translator<C> {
-  const instance = getInstance(messages);
+  const instance = getOrCreate(instances, messages, () => createInstance(messages));
   return function translate(key, ...parameters) {
     const values: { count?: number } = parameters[0] ?? {};
     const isPlural = typeof messages.en[key] !== 'string';

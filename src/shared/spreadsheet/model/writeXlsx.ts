@@ -1,5 +1,6 @@
 import { utils, write, type CellObject, type WorkSheet } from '@e965/xlsx';
 
+import { millisecondsInDay } from 'date-fns/constants';
 import {
   convertToDecimal,
   isDateCell,
@@ -10,7 +11,6 @@ import {
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL_DATE = 25_569;
 const MAX_SHEET_NAME_LENGTH = 31;
 /** In characters. */
@@ -28,7 +28,7 @@ function createCell(value: CellValue, kind: ColumnKind): CellObject | null {
   }
   // The text format keeps a value such as `=1+1` text after the cell is edited.
   if (!isDateCell(value, kind)) return { t: 's', v: value, z: '@' };
-  const serialDate = Date.parse(value) / MILLISECONDS_PER_DAY + UNIX_EPOCH_SERIAL_DATE;
+  const serialDate = Date.parse(value) / millisecondsInDay + UNIX_EPOCH_SERIAL_DATE;
   return { t: 'n', v: serialDate, z: 'dd-mmm-yy' };
 }
 

@@ -61,3 +61,9 @@ export const positiveQuantitySchema = quantitySchema.refine(
 );
 export const phoneSchema = createParsedSchema(parsePhone, 'invalidPhone' satisfies ErrorKey);
 export const gstinSchema = createParsedSchema(parseGstin, 'invalidGstin' satisfies ErrorKey);
+
+/** A refinement of a form that has both fields: a GSTIN starts with the code of its state. */
+export const gstinStateCheck = z.refine<{ gstin: string | null; stateCode: string }>(
+  ({ gstin, stateCode }) => gstin === null || gstin.startsWith(stateCode),
+  { path: ['gstin'], message: 'gstinStateMismatch' }
+);

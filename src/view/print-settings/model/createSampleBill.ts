@@ -1,4 +1,4 @@
-import { computeBillTotals, formatBillNumber } from '~/entity/bill/core';
+import { canIssueGstBill, computeBillTotals, formatBillNumber } from '~/entity/bill/core';
 import type { PrintedBill } from '~/entity/document/core';
 import type { BillLine, ShopRecord } from '~/shared/api';
 import { createTranslator, type Language } from '~/shared/i18n/core';
@@ -34,7 +34,7 @@ export function createSampleBill(
   language: Language
 ): PrintedBill {
   const t = createTranslator(messages, language);
-  const billType = shop.gstin && !shop.isComposition ? 'GST' : 'NON_GST';
+  const billType = canIssueGstBill(shop) ? 'GST' : 'NON_GST';
   const goods = SAMPLE_GOODS.map(({ nameKey, gstRate, ...fields }) => ({
     ...fields,
     productId: '',

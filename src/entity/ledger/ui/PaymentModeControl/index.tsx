@@ -1,10 +1,8 @@
-import type { PaymentMode } from '~/shared/api';
+import { zPaymentMode, type PaymentMode } from '~/shared/api';
 import { commonMessages, useTranslation } from '~/shared/i18n';
 import { SegmentedControl } from '~/shared/ui';
 
 import { messages } from '../../locales';
-
-const PAYMENT_MODES: PaymentMode[] = ['cash', 'upi'];
 
 interface PaymentModeControlProps {
   value: PaymentMode;
@@ -17,7 +15,7 @@ export function PaymentModeControl(props: PaymentModeControlProps) {
   return (
     <SegmentedControl
       {...props}
-      options={PAYMENT_MODES.map((value) => ({ value, label: translateCommon(value) }))}
+      options={zPaymentMode.options.map((value) => ({ value, label: translateCommon(value) }))}
       accessibilityLabel={t('paymentMode')}
     />
   );

@@ -5,7 +5,7 @@ import { commonMessages, useTranslation } from '~/shared/i18n';
 import { Amount, IconTile, ListRow } from '~/shared/ui';
 
 import { reportMessages } from '../../locales';
-import type { SaleDocument } from '../../model/saleDocument';
+import type { SaleDocument } from '../../model/SaleDocument';
 
 interface SaleDocumentRowProps {
   saleDocument: SaleDocument;

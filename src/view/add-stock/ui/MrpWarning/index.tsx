@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { computeUnitTotals } from '~/entity/unit-price';
+import { canIssueGstBill, computeUnitTotals } from '~/entity/bill';
 import type { ProductRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { formatMoney, parseAmount } from '~/shared/lib';
@@ -14,8 +14,9 @@ export function MrpWarning({ product, mrpText }: { product: ProductRecord; mrpTe
   const t = useTranslation(messages);
   const { shop } = useShopStore();
   const mrpPaise = parseAmount(mrpText);
-  const chargesGst = shop.gstin !== null && !shop.isComposition;
-  const pricePaise = chargesGst ? computeUnitTotals(product).totalPaise : product.salePricePaise;
+  const pricePaise = canIssueGstBill(shop)
+    ? computeUnitTotals(product).totalPaise
+    : product.salePricePaise;
   if (mrpPaise === null || pricePaise <= mrpPaise) return null;
   return (
     <View className="pb-2">

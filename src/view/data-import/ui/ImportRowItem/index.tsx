@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { formatProblem, isError, type ImportRow } from '~/entity/data-import';
+import { formatProblem, isBlockingProblem, type ImportRow } from '~/entity/data-import';
 import { formatBalance } from '~/entity/ledger';
 import { createFormatter, useLanguage, useTranslation, type Language } from '~/shared/i18n';
 import { formatMoney, formatPhone } from '~/shared/lib';
@@ -54,7 +54,7 @@ export function ImportRowItem({
         <Text
           key={problem.code + problem.field}
           variant="caption"
-          color={isError(problem) ? 'danger' : 'warning'}
+          color={isBlockingProblem(problem) ? 'danger' : 'warning'}
           className="pb-2">
           {formatProblem(problem, language)}
         </Text>

@@ -1,4 +1,4 @@
-import { hasSales, removeProduct } from '~/entity/product';
+import { isProductBilled, removeProduct } from '~/entity/product';
 import type { ProductRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
@@ -11,7 +11,7 @@ export function RemoveButton({ product }: { product: ProductRecord }) {
   const store = useShopStore();
   const goBack = useGoBack();
   const { showSuccess } = useToast();
-  const action = hasSales(store, product.id) ? 'archive' : 'delete';
+  const action = isProductBilled(store, product.id) ? 'archive' : 'delete';
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({

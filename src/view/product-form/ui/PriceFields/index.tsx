@@ -1,8 +1,7 @@
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { sumTax } from '~/entity/bill';
-import { computeUnitTotals } from '~/entity/unit-price';
+import { computeUnitTotals, sumTax } from '~/entity/bill';
 import { zGstRate } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { formatMoney, parseAmount } from '~/shared/lib';

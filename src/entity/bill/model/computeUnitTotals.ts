@@ -1,6 +1,6 @@
-import { computeBillTotals, type BillTotals } from '~/entity/bill/core';
 import type { ProductRecord } from '~/shared/api';
 import { MILLI_PER_UNIT } from '~/shared/lib';
+import { computeBillTotals, type BillTotals } from './computeBillTotals';
 
 /** Returns the totals of a GST bill within the state for one unit at the sale price. */
 export function computeUnitTotals({

@@ -15,7 +15,7 @@ export type PrintedBill = Pick<
 >;
 
 /** What a bill and a credit note have in common on paper. */
-export interface SaleDocument extends PrintedBill {
+export interface PrintedSale extends PrintedBill {
   title: string;
   /** The title that the CGST Rules prescribe, printed under a translated one. */
   englishTitle: string;

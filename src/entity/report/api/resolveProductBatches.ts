@@ -8,7 +8,7 @@ export interface ProductBatches {
 }
 
 /** Resolves `batchIds` in the catalogue. Omits a batch or product that is not downloaded yet. */
-export function groupBatchesByProduct(
+export function resolveProductBatches(
   { catalogue }: ShopStore,
   batchIds: Iterable<string>
 ): ProductBatches[] {

@@ -19,12 +19,12 @@ export function negateAmount(amount: number): number {
   return 0 - amount;
 }
 
-export function createBillDocument(bill: BillRecord, isCancelled: boolean): SaleDocument {
+export function convertBill(bill: BillRecord, isCancelled: boolean): SaleDocument {
   const { lines, roundOffPaise, totalPaise } = bill;
   return { record: bill, bill, isCancelled, lines, roundOffPaise, totalPaise };
 }
 
-export function createCreditNoteDocument(
+export function convertSalesReturn(
   record: SalesReturnRecord,
   bill: BillRecord,
   isCancelled: boolean

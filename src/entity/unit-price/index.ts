@@ -1,1 +1,0 @@
-export { computeUnitTotals } from './model/computeUnitTotals';
