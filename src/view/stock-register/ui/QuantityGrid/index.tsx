@@ -37,9 +37,10 @@ export function QuantityGrid({ title, subtitle, row }: QuantityGridProps) {
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-1 rounded-xl bg-surface px-2 py-1.5">
         {FIELD_GROUPS.map((fields, index) => (
-          <View key={index} className="grow flex-row gap-x-1">
+          // With growing children Yoga would measure a group at full width, and always wrap.
+          <View key={index} className="grow flex-row justify-around gap-x-1">
             {fields.map((field) => (
-              <View key={field} className="grow items-center">
+              <View key={field} className="items-center">
                 <Text color="secondary" variant="caption" style={{ fontSize: 12 }}>
                   {t(field)}
                 </Text>
