@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-// The default of 6 MB holds about 5,000 bills. This is a limit, not an allocation.
+// The default of 6 MB holds about 2,000 bills. This is a limit, not an allocation.
 const DATABASE_SIZE_MB = 1024;
 
 module.exports = function withAsyncStorageSize(config) {
