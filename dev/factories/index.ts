@@ -1,11 +1,26 @@
-export * from './buildBillWithTotal';
-export * from './buildOpeningBalance';
+export { buildBillWithTotal } from './buildBillWithTotal';
+export { buildOpeningBalance } from './buildOpeningBalance';
 
-export * from './buildBillRecords';
-export * from './buildDraft';
-export * from './buildRecords';
-export * from './buildSyncRecords';
-export * from './createTestAccount';
-export * from './createTestShop';
+export {
+  buildBill,
+  buildBillCancellation,
+  buildInitialPayment,
+  type BillOptions,
+} from './buildBillRecords';
+export { buildDraft, buildDraftLine } from './buildDraft';
+export {
+  buildBatch,
+  buildCategory,
+  buildCustomer,
+  buildPayment,
+  buildProduct,
+  buildShop,
+  buildStockMovement,
+  DEFAULT_DATE,
+  type Overrides,
+} from './buildRecords';
+export { buildSyncRecords } from './buildSyncRecords';
+export { createTestAccount } from './createTestAccount';
+export { createTestShop, type TestShopOptions } from './createTestShop';
 
-export * from './buildSalesReturn';
+export { buildFirstLineReturn, buildSalesReturn } from './buildSalesReturn';

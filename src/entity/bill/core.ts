@@ -1,13 +1,25 @@
-export {
-  billNumberProjection,
-  findBillsBySequence,
-  type BillReference,
-} from './api/billNumberProjection';
+export { billNumberProjection } from './api/billNumberProjection';
+export { findBillsBySequence } from './api/findBillsBySequence';
+export { type BillReference } from './model/billNumberIndex';
 export { canIssueGstBill } from './model/canIssueGstBill';
-export * from './model/computeBillTotals';
+export {
+  computeBillTotals,
+  sumGross,
+  type BillTotals,
+  type BillTotalsInput,
+  type LineTotals,
+  type PricedLine,
+} from './model/computeBillTotals';
 export { computeUnitTotals } from './model/computeUnitTotals';
-export * from './model/createBillRecord';
-export * from './model/formatBillNumber';
+export {
+  computeSaleTotals,
+  createBillRecord,
+  createBuyer,
+  type BillIdentity,
+  type Sale,
+  type SaleLine,
+} from './model/createBillRecord';
+export { formatBillNumber, formatCreditNoteNumber } from './model/formatBillNumber';
 export { getBillBalance } from './api/getBillBalance';
 export { readBill, type BillDetails, type BillKey } from './api/readBill';
 export { readRecentBills } from './api/readRecentBills';

@@ -1,7 +1,10 @@
-export { hasCustomerHistory, isCustomerArchived } from './api/customerStatus';
-export { getCustomer } from './api/findCustomer';
+export { hasCustomerHistory } from './api/hasCustomerHistory';
+export { isCustomerArchived } from './api/isCustomerArchived';
+export { getCustomer } from './api/getCustomer';
 export { indexCustomersByPhone } from './api/indexCustomersByPhone';
-export * from './api/listCustomers';
+export { listCustomers, type CustomerFilter, type CustomerOrder } from './api/listCustomers';
+export { listArchivedCustomers } from './api/listArchivedCustomers';
+export { listActiveCustomers } from './api/listActiveCustomers';
 export { removeCustomer } from './api/removeCustomer';
 export { saveCustomer } from './api/saveCustomer';
 export { messages as customerMessages } from './locales';

@@ -21,8 +21,14 @@ export {
 export { createUpiLink } from './model/createUpiLink';
 export { formatBalance, formatEntryName, formatTimelineTitle } from './model/formatEntry';
 export { getOldestDueDate } from './model/getOldestDueDate';
-export * from './model/LedgerEntry';
+export {
+  compareLedgerEntries,
+  createLedgerEntry,
+  isLedgerRecord,
+  type LedgerEntry,
+  type LedgerRecord,
+} from './model/LedgerEntry';
 export { OPENING_BALANCE_ID } from './model/LedgerReplay';
-export * from './model/ledgerTables';
+export { accountIndex, balanceTable, type CustomerBalance } from './model/ledgerTables';
 export { previewPayment } from './model/previewPayment';
 export { summarizeCredit } from './model/summarizeCredit';

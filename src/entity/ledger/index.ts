@@ -1,7 +1,7 @@
 export * from './core';
 export { AllocationCard } from './ui/AllocationCard';
 export { CashLimitNotice } from './ui/CashLimitNotice';
-export { getBalanceColor } from './ui/getBalanceColor';
+export { getBalanceColor } from './model/getBalanceColor';
 export { PaymentModeControl } from './ui/PaymentModeControl';
 export { UpiQrCard } from './ui/UpiQrCard';
 export { useAccount } from './ui/useAccount';

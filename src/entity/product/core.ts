@@ -3,11 +3,14 @@ export { adjustStock } from './api/adjustStock';
 export { deleteCategory } from './api/deleteCategory';
 export { getBatchStock } from './api/getBatchStock';
 export { getInventory, type Inventory } from './api/getInventory';
-export { getProductKey, hasDuplicateProduct } from './api/hasDuplicateProduct';
+export { hasDuplicateProduct } from './api/hasDuplicateProduct';
+export { getProductKey } from './model/getProductKey';
 export { isProductBilled } from './api/isProductBilled';
-export { countCategoryProducts, listCategories } from './api/listCategories';
+export { listCategories } from './api/listCategories';
+export { countCategoryProducts } from './api/countCategoryProducts';
 export { listProductBatches } from './api/listProductBatches';
-export { readBatchDates, readBatchMovements, type BatchMovement } from './api/readBatchMovements';
+export { readBatchMovements, type BatchMovement } from './api/readBatchMovements';
+export { readBatchDates } from './api/readBatchDates';
 export { removeProduct } from './api/removeProduct';
 export { restoreProduct } from './api/restoreProduct';
 export { saveCategory } from './api/saveCategory';
@@ -20,16 +23,31 @@ export { stockStatusMessages } from './locales/status';
 export { findBatch } from './model/batchIdentity';
 export { CATEGORY_DEFAULTS, getCategoryName } from './model/category';
 export { createProductRecord, type ProductFields } from './model/createProductRecord';
-export * from './model/createReceiptRecords';
+export {
+  createReceiptRecords,
+  type BatchFields,
+  type StockReceipt,
+} from './model/createReceiptRecords';
 export { getExpiryState, type ExpiryState } from './model/expiry';
-export * from './model/formatProduct';
+export { formatBatchLabel, formatPriceLabel } from './model/formatProduct';
 export { listStockChanges, type StockChange } from './model/listStockChanges';
-export * from './model/productSchemas';
+export { createProductSchema } from './model/createProductSchema';
+export {
+  batchSchema,
+  createBatchInput,
+  receiptSchema,
+  type ExpiryInput,
+} from './model/batchSchemas';
+export { parseHsn } from './model/parseHsn';
 export {
   STOCK_STATUSES,
   type BatchStock,
   type ProductStock,
   type StockStatus,
 } from './model/ProductStock';
-export * from './model/stockAdjustment';
+export {
+  ADJUSTMENT_REASONS,
+  computeAdjustedStock,
+  type StockAdjustment,
+} from './model/stockAdjustment';
 export { saleCountTable, stockTable } from './model/stockTables';

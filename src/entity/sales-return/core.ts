@@ -1,10 +1,13 @@
 export { getRefundableAmount } from './api/getRefundableAmount';
-export {
-  listOverReturnedBills,
-  overReturnProjection,
-  type OverReturnedBill,
-} from './api/overReturnProjection';
+export { overReturnProjection } from './api/overReturnProjection';
+export { listOverReturnedBills } from './api/listOverReturnedBills';
+export { type OverReturnedBill } from './model/overReturnTable';
 export { saveSalesReturn } from './api/saveSalesReturn';
 export { deriveRefundId } from './model/deriveRefundId';
 export { hasReturnableLines } from './model/hasReturnableLines';
-export * from './model/prorateReturn';
+export {
+  isOverReturned,
+  listRemainingQuantities,
+  prorateReturn,
+  type ReturnTotals,
+} from './model/prorateReturn';

@@ -1,3 +1,4 @@
 export * from './core';
 export { ShopSetupFields } from './ui/ShopSetupFields';
-export { useShopDetailsForm, useShopSetupForm } from './ui/useShopForms';
+export { useShopSetupForm } from './ui/useShopSetupForm';
+export { useShopDetailsForm } from './ui/useShopDetailsForm';

@@ -1,12 +1,39 @@
 export { catalogueTables, type Catalogue } from './catalogue';
 export { clearShopData } from './clearShopData';
-export * from './definitions';
+export {
+  defineIndex,
+  defineTable,
+  readList,
+  type DatabaseReader,
+  type IndexDefinition,
+  type TableDefinition,
+} from './definitions';
 export type { RecordEffect } from './history';
 export { openShopStore, type ShopStoreOptions } from './openShopStore';
 export type { SyncState, UnsentRecord } from './Outbox';
 export type { Projection, RecordChange, ServerSums } from './Projection';
-export * from './readHistory';
-export * from './records';
+export {
+  listHistoryDates,
+  readHistoryDay,
+  readRelatedRecords,
+  scanHistory,
+  type HistoryDay,
+  type ScanOptions,
+} from './readHistory';
+export {
+  filterRecordsByType,
+  findRevokedIds,
+  getRecordKey,
+  getTargetDate,
+  isImmutableRecord,
+  isMutableRecord,
+  isNumberedRecord,
+  type ImmutableRecord,
+  type MutableRecord,
+  type NumberedRecord,
+  type RecordInput,
+  type RecordOfType,
+} from './records';
 export type { ShopState } from './shopState';
 export type { ShopStore } from './ShopStore';
 export { STORAGE_KEY_PREFIX } from './storageKeys';

@@ -1,4 +1,4 @@
 export * from './core';
-export { useShopQuery } from './useShopQuery';
-export { setActiveShopStore, useShopStore } from './useShopStore';
-export { useShopValue } from './useShopValue';
+export { useShopQuery } from './ui/useShopQuery';
+export { setActiveShopStore, useShopStore } from './ui/useShopStore';
+export { useShopValue } from './ui/useShopValue';

@@ -1,6 +1,7 @@
 import type { ApiClient, PullResponse, SyncRecord } from '~/shared/api';
 import type { ServerSums, ShopState, ShopStore } from '~/shared/storage/core';
 
+import { collectSums } from './collectSums';
 import { requestPull } from './syncRequests';
 
 /** A checkpoint rewrites each list that it touches, so a long download writes several pages at once. */
@@ -51,13 +52,4 @@ export async function pullChanges(
   }
   await store.completePull(sums);
   return { isComplete: true };
-}
-
-export function collectSums(sums: ServerSums, page: PullResponse): void {
-  for (const { customerId, outstandingPaise } of page.outstandingSums) {
-    sums.outstandingPaiseByCustomerId.set(customerId, outstandingPaise);
-  }
-  for (const { batchId, quantityMilli } of page.stockSums) {
-    sums.quantityMilliByBatchId.set(batchId, quantityMilli);
-  }
 }

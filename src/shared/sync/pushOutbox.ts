@@ -1,7 +1,8 @@
 import type { ApiClient } from '~/shared/api';
 import type { ShopStore } from '~/shared/storage/core';
 
-import { canPushRecord, pushRecords } from './pushRecords';
+import { canPushRecord } from './canPushRecord';
+import { pushRecords } from './pushRecords';
 
 /** Pushes the pending records, and those that wait for a record that the server lacked. */
 export async function pushOutbox(store: ShopStore, client: ApiClient): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ApiClient, RejectionCode, Session, SyncRecord } from '~/shared/api';
+import type { ApiClient, RejectionCode, SyncRecord } from '~/shared/api';
 
 import { requestPush } from './syncRequests';
 
@@ -11,11 +11,6 @@ export interface PushResult {
   /** Customers that staff added and that a restored server already has in a later version. */
   outdatedRecords: SyncRecord[];
   rejections: Map<SyncRecord, RejectionCode>;
-}
-
-/** Staff may push only their own records; the rest wait for their author or the owner. */
-export function canPushRecord(session: Session, record: SyncRecord): boolean {
-  return session.role === 'owner' || record.authorId === session.memberId;
 }
 
 /** Pushes `records` in order, and reports the result of each batch before sending the next. */

@@ -7,7 +7,8 @@ import {
   type ShopStore,
 } from '~/shared/storage/core';
 
-import { canPushRecord, pushRecords, type PushResult } from './pushRecords';
+import { canPushRecord } from './canPushRecord';
+import { pushRecords, type PushResult } from './pushRecords';
 
 /** History is uploaded in groups of whole days, each with at least this many records. */
 const MIN_UPLOAD_RECORD_COUNT = 500;

@@ -1,4 +1,15 @@
 export { createQrPath } from './model/createQrPath';
-export * from './model/fieldSchemas';
+export {
+  amountSchema,
+  createParsedSchema,
+  createTextSchema,
+  gstinSchema,
+  gstinStateCheck,
+  makeOptional,
+  phoneSchema,
+  positiveAmountSchema,
+  positiveQuantitySchema,
+  quantitySchema,
+} from './model/fieldSchemas';
 export type { Option } from './model/option';
 export { default as THEME_COLORS } from './theme/colors.json';

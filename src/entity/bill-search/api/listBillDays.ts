@@ -1,4 +1,4 @@
-import { compareStrings, isDateInRange, sumItems } from '~/shared/lib';
+import { compareStrings, isDateInRange } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
 import { billDayTable, countDayBills, type BillDaySummary } from '../model/billDayTable';
@@ -14,8 +14,4 @@ export function listBillDays(
     .list()
     .filter((day) => countDayBills(day, billType) > 0 && (!range || isDateInRange(day.date, range)))
     .sort((left, right) => compareStrings(left.date, right.date));
-}
-
-export function countBills(store: ShopStore, selection: BillSelection): number {
-  return sumItems(listBillDays(store, selection), (day) => countDayBills(day, selection.billType));
 }

@@ -2,7 +2,7 @@ import type { CustomerRecord } from '~/shared/api';
 import { groupItems } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
-import { hasCustomerHistory } from './customerStatus';
+import { hasCustomerHistory } from './hasCustomerHistory';
 
 /** Groups the active and archived customers by phone number. A family may share one. */
 export function indexCustomersByPhone(store: ShopStore): Map<string | null, CustomerRecord[]> {

@@ -1,35 +1,18 @@
 import { balanceTable, getOldestDueDate, type CustomerBalance } from '~/entity/ledger/core';
 import type { CustomerRecord } from '~/shared/api';
-import { compareStrings, getOrCreate, sortByName } from '~/shared/lib';
+import { compareStrings } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
-
-import { isCustomerArchived } from './customerStatus';
+import { listActiveCustomers } from './listActiveCustomers';
 
 export type CustomerFilter = 'all' | 'due' | 'advance';
 export type CustomerOrder = 'amount' | 'name' | 'oldestDue';
-
-type Customers = readonly CustomerRecord[];
-
-const activeCustomersByList = new WeakMap<Customers, Customers>();
-
-/** Returns the active customers by name. The array is the same object until one changes. */
-export function listActiveCustomers(store: ShopStore): Customers {
-  return getOrCreate(activeCustomersByList, store.catalogue.customer.list(), (customers) =>
-    sortByName(customers.filter(({ isDeleted, isArchived }) => !isDeleted && !isArchived))
-  );
-}
-
-export function listArchivedCustomers(store: ShopStore): Customers {
-  const customers = store.catalogue.customer.list();
-  return sortByName(customers.filter((customer) => isCustomerArchived(store, customer)));
-}
 
 /** Returns the active customers in `filter`. Except by name: dues, then advances, then the rest. */
 export function listCustomers(
   store: ShopStore,
   filter: CustomerFilter,
   order: CustomerOrder
-): Customers {
+): readonly CustomerRecord[] {
   const customers = listActiveCustomers(store);
   if (filter === 'all' && order === 'name') return customers;
 

@@ -1,8 +1,8 @@
 import { assertOwner } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
-import { hasCustomerHistory } from './customerStatus';
-import { getCustomer } from './findCustomer';
+import { hasCustomerHistory } from './hasCustomerHistory';
+import { getCustomer } from './getCustomer';
 
 /** Archives a customer who has a balance or a ledger entry, and deletes any other. */
 export async function removeCustomer(store: ShopStore, customerId: string): Promise<void> {

@@ -1,7 +1,6 @@
 import { assertOwner } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
-
-import { getCustomer } from './findCustomer';
+import { getCustomer } from './getCustomer';
 
 export async function restoreCustomer(store: ShopStore, customerId: string): Promise<void> {
   assertOwner(store, 'restore a customer');

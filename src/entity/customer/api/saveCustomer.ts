@@ -7,7 +7,7 @@ import {
   buildOpeningBalance,
   type CustomerDetails,
 } from '../model/buildCustomerRecords';
-import { getCustomer } from './findCustomer';
+import { getCustomer } from './getCustomer';
 
 interface SaveOptions {
   /** The customer to edit. Without it a new customer is added. */

@@ -6,7 +6,7 @@ import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import { useToast, useZodForm } from '~/shared/ui';
 
-import { getCustomer } from '../api/findCustomer';
+import { getCustomer } from '../api/getCustomer';
 import { saveCustomer } from '../api/saveCustomer';
 import { messages } from '../locales';
 import {

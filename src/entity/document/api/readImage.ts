@@ -1,12 +1,8 @@
 import type { FileService } from '~/shared/services/core';
+import { getImageUri } from './getImageUri';
 
 /** The PNG signature in base64. The only other accepted format is JPEG. */
 const PNG_PREFIX = 'iVBORw0KGg';
-
-/** Returns the URI at which this device keeps its copy of a logo or signature. */
-export async function getImageUri(files: FileService, fileId: string): Promise<string> {
-  return files.getFileUri(await files.openPersistentDirectory('images'), fileId);
-}
 
 /** Returns a data URI, or null if `fileId` is null or this device has no copy. */
 export async function readImage(files: FileService, fileId: string | null): Promise<string | null> {

@@ -3,14 +3,15 @@ import { readSaleDocuments } from '~/entity/report/core';
 import { sumItems, yieldToEventLoop, type DateRange } from '~/shared/lib';
 import { listHistoryDates, type ScanOptions, type ShopStore } from '~/shared/storage/core';
 
+import { createDocumentTable } from '../model/createDocumentTable';
 import { createExemptTable } from '../model/createExemptTable';
 import { createHsnTables } from '../model/createHsnTables';
-import { createSalesRegister, isUnreportedBill } from '../model/createSalesRegister';
+import { createSalesRegister } from '../model/createSalesRegister';
 import { createSupplyTables } from '../model/createSupplyTables';
-import { createDocumentTable } from '../model/documentSeries';
 import { findFilingProblems, type FilingProblem } from '../model/findFilingProblems';
 import { listGstLines } from '../model/gstLines';
 import type { GstTable } from '../model/GstTable';
+import { isUnreportedBill } from '../model/isUnreportedBill';
 
 export interface GstReturn {
   /** The nine GSTR-1 tables; none for an unregistered or composition shop without GST bills. */

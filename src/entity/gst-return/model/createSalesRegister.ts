@@ -1,4 +1,3 @@
-import { canIssueGstBill } from '~/entity/bill/core';
 import {
   createReportTable,
   mergeLines,
@@ -6,19 +5,14 @@ import {
   type ReportColumn,
   type SaleDocument,
 } from '~/entity/report/core';
-import type { BillRecord } from '~/shared/api';
 
 import { formatPlaceOfSupply } from './gstLines';
 import type { GstTable } from './GstTable';
+import { isUnreportedBill } from './isUnreportedBill';
 
 interface RegisterRow extends SaleDocument {
   /** The merged lines of one rate; null in the single row of a cancelled document. */
   line: DocumentLine | null;
-}
-
-/** Whether a shop that must charge GST issued `bill` without it. */
-export function isUnreportedBill({ billType, seller }: BillRecord): boolean {
-  return billType === 'NON_GST' && canIssueGstBill(seller);
 }
 
 /** The round-off is in the first row of a document only, so that every column can be summed. */

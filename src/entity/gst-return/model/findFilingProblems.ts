@@ -1,7 +1,7 @@
 import type { SaleDocument } from '~/entity/report/core';
 import { groupItems, parseGstin } from '~/shared/lib';
 
-import { listSeries } from './documentSeries';
+import { listSeries } from './listSeries';
 import type { GstLine } from './gstLines';
 
 export type FilingProblemKind =

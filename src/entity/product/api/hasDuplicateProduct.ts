@@ -1,13 +1,7 @@
-import type { ProductRecord } from '~/shared/api';
 import type { ShopStore } from '~/shared/storage/core';
 
+import { getProductKey, type ProductIdentity } from '../model/getProductKey';
 import { getInventory } from './getInventory';
-
-type ProductIdentity = Pick<ProductRecord, 'name' | 'manufacturer'>;
-
-export function getProductKey({ name, manufacturer }: ProductIdentity): string {
-  return `${name}|${manufacturer ?? ''}`.replace(/\s/g, '').toLowerCase();
-}
 
 /** Returns whether a product on sale, other than `productId`, has this name and manufacturer. */
 export function hasDuplicateProduct(

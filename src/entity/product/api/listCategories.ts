@@ -2,13 +2,7 @@ import type { CategoryRecord } from '~/shared/api';
 import type { ShopStore } from '~/shared/storage/core';
 
 import { compareCategories } from '../model/category';
-import { getInventory } from './getInventory';
-
-/** Returns the number of products in `categoryId`, archived ones included. */
-export function countCategoryProducts(store: ShopStore, categoryId: string): number {
-  const products = Array.from(getInventory(store).productsById.values());
-  return products.filter(({ product }) => product.categoryId === categoryId).length;
-}
+import { countCategoryProducts } from './countCategoryProducts';
 
 /** Returns the categories in display order. A deleted one is listed while it has products. */
 export function listCategories(store: ShopStore): CategoryRecord[] {

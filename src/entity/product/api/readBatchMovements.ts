@@ -1,25 +1,12 @@
 import { sumItems, type CalendarDate } from '~/shared/lib';
-import {
-  readList,
-  scanHistory,
-  type DatabaseReader,
-  type ScanOptions,
-} from '~/shared/storage/core';
+import { scanHistory, type DatabaseReader, type ScanOptions } from '~/shared/storage/core';
 
 import { isStockRecord, listStockChanges, type StockRecord } from '../model/listStockChanges';
-import { batchDateIndex } from '../model/stockTables';
+import { readBatchDates } from './readBatchDates';
 
 export interface BatchMovement {
   record: StockRecord;
   quantityMilli: number;
-}
-
-/** Returns the dates on which the batch's stock changed, oldest first. */
-export async function readBatchDates(
-  reader: DatabaseReader,
-  batchId: string
-): Promise<CalendarDate[]> {
-  return [...(await readList(reader, batchDateIndex, batchId))].sort();
 }
 
 /** Returns the records that make up the batch's stock, by date, oldest first. */

@@ -3,16 +3,7 @@ import type { ShopStore } from '~/shared/storage/core';
 
 import { dailyTotalsTable, getNetSalesPaise } from '../model/dailyTotals';
 import type { Period } from '../model/period';
-
-/** Amounts are net of returns and without cancelled bills. */
-export interface Sales {
-  period: Period;
-  billCount: number;
-  gstPaise: number;
-  nonGstPaise: number;
-  returnsPaise: number;
-  netPaise: number;
-}
+import type { Sales } from '../model/Sales';
 
 /** Sums the daily totals of `period`, without reading history. */
 export function getSales(store: ShopStore, period: Period): Sales {
@@ -26,8 +17,4 @@ export function getSales(store: ShopStore, period: Period): Sales {
     returnsPaise: sumItems(days, (day) => day.gstReturnsPaise + day.nonGstReturnsPaise),
     netPaise: sumItems(days, getNetSalesPaise),
   };
-}
-
-export function hasSales({ billCount, returnsPaise }: Sales): boolean {
-  return billCount > 0 || returnsPaise !== 0;
 }

@@ -1,7 +1,8 @@
 import type { ShopStore } from '~/shared/storage/core';
 
 import { listPeriods, type Period } from '../model/period';
-import { getSales, type Sales } from './getSales';
+import type { Sales } from '../model/Sales';
+import { getSales } from './getSales';
 
 /** Returns the sales of each month of a year, or else of each day. Omits empty future periods. */
 export function listSalesBreakdown(store: ShopStore, period: Period): Sales[] {

@@ -17,7 +17,7 @@ import {
   type ReportTable,
 } from '../model/Report';
 import type { SaleDocument } from '../model/SaleDocument';
-import type { Sales } from './getSales';
+import type { Sales } from '../model/Sales';
 import { listSalesBreakdown } from './listSalesBreakdown';
 import { readSaleDocuments } from './readSaleDocuments';
 

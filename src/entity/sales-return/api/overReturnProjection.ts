@@ -1,23 +1,8 @@
 import { readBill, type BillKey } from '~/entity/bill/core';
-import {
-  defineTable,
-  type ImmutableRecord,
-  type Projection,
-  type ShopStore,
-  type Transaction,
-} from '~/shared/storage/core';
+import type { ImmutableRecord, Projection, Transaction } from '~/shared/storage/core';
 
+import { overReturnTable } from '../model/overReturnTable';
 import { isOverReturned } from '../model/prorateReturn';
-
-export interface OverReturnedBill extends BillKey {
-  number: string;
-}
-
-/**
- * By bill id, for each bill that has a return. False unless more was returned than sold, which
- * only concurrent offline devices can cause.
- */
-const overReturnTable = defineTable<OverReturnedBill | false>('overReturn');
 
 /** Returns the bill whose row `record` can change, in whichever order the records arrive. */
 function getAffectedBill(transaction: Transaction, record: ImmutableRecord): BillKey | null {
@@ -46,10 +31,3 @@ export const overReturnProjection: Projection = {
     }
   },
 };
-
-export function listOverReturnedBills(store: ShopStore): OverReturnedBill[] {
-  return store
-    .getTable(overReturnTable)
-    .list()
-    .filter((bill) => bill !== false);
-}

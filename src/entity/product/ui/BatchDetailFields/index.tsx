@@ -7,7 +7,7 @@ import { useFormatter, useTranslation } from '~/shared/i18n';
 import { FormTextField } from '~/shared/ui';
 
 import { batchMessages } from '../../locales/batch';
-import type { batchSchema } from '../../model/productSchemas';
+import { batchSchema } from '../../model/batchSchemas';
 import { ExpiryField } from '../ExpiryField';
 
 /** Expiry, cost and MRP. Needs a `FormProvider` whose schema includes `batchSchema`. */

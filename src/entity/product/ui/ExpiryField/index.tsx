@@ -6,8 +6,8 @@ import { getMonthRange } from '~/shared/lib';
 import { DateField, Field, PickerField, SegmentedControl, useToday } from '~/shared/ui';
 
 import { batchMessages } from '../../locales/batch';
+import type { ExpiryInput } from '../../model/batchSchemas';
 import { getExpiryState } from '../../model/expiry';
-import type { ExpiryInput } from '../../model/productSchemas';
 import { MonthSheet } from './MonthSheet';
 
 const PRECISIONS = ['month', 'date', 'none'] as const;

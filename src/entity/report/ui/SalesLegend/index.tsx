@@ -4,8 +4,8 @@ import { useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
 import { Text } from '~/shared/ui';
 
-import type { Sales } from '../../api/getSales';
 import { reportMessages } from '../../locales';
+import type { Sales } from '../../model/Sales';
 
 const SERIES = [
   { labelKey: 'gst', field: 'gstPaise', className: 'bg-primary' },

@@ -6,10 +6,10 @@ import { getDailyTotals } from '~/entity/report/core';
 import { splitIntoBatches } from '~/shared/lib';
 import { listHistoryDates } from '~/shared/storage/core';
 
-import { generateShop, SMALL_SHOP } from '../../../../../dev/demo/generateShop';
-import { buildBill, createTestShop } from '../../../../../dev/factories';
-import { createMemoryKeyValueStore } from '../../../../../dev/fakes/createMemoryKeyValueStore';
-import { openBooks } from '../openBooks';
+import { generateShop, SMALL_SHOP } from '../../../../dev/demo/generateShop';
+import { buildBill, createTestShop } from '../../../../dev/factories';
+import { createMemoryKeyValueStore } from '../../../../dev/fakes/createMemoryKeyValueStore';
+import { openBooks } from '../api/openBooks';
 
 const records = generateShop({ ...SMALL_SHOP, billCount: 400, dayCount: 20, seed: 3 });
 

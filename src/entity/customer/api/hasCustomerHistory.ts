@@ -1,14 +1,8 @@
 import { balanceTable } from '~/entity/ledger/core';
-import type { CustomerRecord } from '~/shared/api';
 import type { DatabaseReader } from '~/shared/storage/core';
 
 /** True when the customer has a balance or a ledger entry, and so must never be erased. */
 export function hasCustomerHistory(reader: DatabaseReader, customerId: string): boolean {
   const balance = reader.getRow(balanceTable, customerId);
   return balance !== undefined && (balance.entryCount > 0 || balance.outstandingPaise !== 0);
-}
-
-/** A deleted customer counts as archived when an offline device has since used the record. */
-export function isCustomerArchived(reader: DatabaseReader, customer: CustomerRecord): boolean {
-  return customer.isDeleted ? hasCustomerHistory(reader, customer.id) : customer.isArchived;
 }

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
-import type { ShopStore } from './ShopStore';
+import type { ShopStore } from '../ShopStore';
 
 // Not a React context, because sheets render in a portal above the signed-in routes. The store
 // stays set after sign-out, so that a screen can render while it unmounts.

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { ShopStore } from './ShopStore';
+import type { ShopStore } from '../ShopStore';
 import { useShopStore } from './useShopStore';
 
 /**

@@ -1,6 +1,6 @@
 import { hashKey, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
-import type { ShopStore } from './ShopStore';
+import type { ShopStore } from '../ShopStore';
 import { useShopStore } from './useShopStore';
 
 /**

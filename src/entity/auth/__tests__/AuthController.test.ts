@@ -2,12 +2,12 @@ import { AxiosError } from 'axios';
 
 import { createId } from '~/shared/lib';
 
-import { buildCustomer } from '../../../../../dev/factories';
-import { createMemoryKeyValueStore } from '../../../../../dev/fakes/createMemoryKeyValueStore';
-import { createHttpResponse } from '../../../../../dev/server/createHttpResponse';
-import { MemoryBackend } from '../../../../../dev/server/MemoryBackend';
-import { AuthController } from '../AuthController';
-import { loadCredentials, saveCredentials } from '../credentials';
+import { buildCustomer } from '../../../../dev/factories';
+import { createMemoryKeyValueStore } from '../../../../dev/fakes/createMemoryKeyValueStore';
+import { createHttpResponse } from '../../../../dev/server/createHttpResponse';
+import { MemoryBackend } from '../../../../dev/server/MemoryBackend';
+import { AuthController } from '../api/AuthController';
+import { loadCredentials, saveCredentials } from '../api/credentials';
 
 const failRequest = (config) => Promise.reject(new AxiosError('No route', 'ERR_NETWORK', config));
 const settleTasks = () => jest.advanceTimersByTimeAsync(0);

@@ -1,21 +1,9 @@
 import type { ShopRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { formatPhone } from '~/shared/lib';
-import { MAHARASHTRA_STATE_CODE, useZodForm } from '~/shared/ui';
-
+import { useZodForm } from '~/shared/ui';
 import { messages } from '../locales';
-import { createShopDetailsSchema, createShopSetupSchema } from '../model/shopSchemas';
-
-export function useShopSetupForm(ownerPhone: string) {
-  const t = useTranslation(messages);
-  return useZodForm(createShopSetupSchema(t), {
-    name: '',
-    phone: formatPhone(ownerPhone),
-    gstin: '',
-    stateCode: MAHARASHTRA_STATE_CODE,
-    billPrefix: 'KK',
-  });
-}
+import { createShopDetailsSchema } from '../model/shopSchemas';
 
 export function useShopDetailsForm(shop: ShopRecord) {
   const t = useTranslation(messages);

@@ -1,20 +1,6 @@
 import { createReportTable, type SaleDocument } from '~/entity/report/core';
-import { compareStrings, groupItems } from '~/shared/lib';
-
+import { listSeries } from './listSeries';
 import type { GstTable } from './GstTable';
-
-/** Groups `documents` by the text before the sequence (`KK-O-`, `KK-O-R`), each by sequence. */
-export function listSeries(documents: readonly SaleDocument[]): SaleDocument[][] {
-  const groups = groupItems(
-    documents,
-    ({ record }) => `${record.type}/${record.number.replace(/\d+$/, '')}`
-  );
-  return Array.from(groups)
-    .sort(([leftKey], [rightKey]) => compareStrings(leftKey, rightKey))
-    .map(([, series]) =>
-      series.sort((left, right) => left.record.sequence - right.record.sequence)
-    );
-}
 
 /** Returns docs. Both bill types share a series, so non-GST bills are counted too. */
 export function createDocumentTable(documents: readonly SaleDocument[]): GstTable {
