@@ -1,3 +1,4 @@
+import { buildShop } from '../dev/factories';
 import { expect, SignInDriver, test } from './support';
 
 test('an edit of the shop details reaches the server', async ({ app, page, shops }) => {
@@ -14,6 +15,19 @@ test('an edit of the shop details reaches the server', async ({ app, page, shops
   await expect
     .poll(() => owner.pullRecords('shop'))
     .toMatchObject([{ billPrefix: 'SK', upiId: 'kisan@okaxis', isRoundOffEnabled: true }]);
+});
+
+test("Home asks for the shop's address before the first bill", async ({ app, page, shops }) => {
+  const { owner, shop } = await shops.createStockedShop();
+  await owner.saveRecords([buildShop({ id: shop.id, address: null })]);
+  await app.openSignedIn(owner, '/');
+
+  await page.getByRole('button', { name: 'Before the first bill' }).click();
+  await page.getByRole('textbox', { name: 'Address' }).fill('Market Yard, Shirur');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('button', { name: 'Make your first bill' })).toBeVisible();
+  await expect(page.getByText('Before the first bill')).toBeHidden();
 });
 
 test('a failed save keeps the typed details', async ({ app, page, device, shops }) => {

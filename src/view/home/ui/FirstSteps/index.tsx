@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { Button, IconTile, ListRow, Text } from '~/shared/ui';
+import { Button, IconTile, ListRow, Notice, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
 /** Leads an empty shop to its first product and its first bill. */
 export function FirstSteps() {
   const t = useTranslation(messages);
-  const { catalogue, isOwner } = useShopStore();
+  const { catalogue, isOwner, shop } = useShopStore();
   if (!isOwner) return <Text color="secondary">{t('staffNoBills')}</Text>;
 
   const product = catalogue.product.list().find(({ isDeleted }) => !isDeleted);
@@ -34,6 +34,15 @@ export function FirstSteps() {
 
   return (
     <View>
+      {/* A saved bill keeps the shop's details, so they cannot be added to it later. */}
+      {hasBatch && shop.address === null && (
+        <Notice
+          icon="storefront-outline"
+          message={t('missingAddress')}
+          actionLabel={t('enterAddress')}
+          onPress={() => router.navigate('/settings/shop')}
+        />
+      )}
       {steps.map((step) => {
         const isNext = step === nextStep;
         return (
