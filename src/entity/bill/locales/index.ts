@@ -47,7 +47,7 @@ export const billMessages = defineMessages({
   },
   hi: {
     paid: 'पूरा जमा',
-    partial: 'कुछ बकाया',
+    partial: 'थोड़ा बकाया',
     unpaid: 'बकाया',
     cancelled: 'रद्द',
     pending: 'सिंक बाकी',

@@ -59,7 +59,7 @@ export const messages = defineMessages({
     saveCustomer: 'ग्राहक सेव्ह करा',
     customerSaved: 'ग्राहक सेव्ह झाला',
     notFound: 'ग्राहक सापडला नाही',
-    notFoundMessage: 'हा ग्राहक काढून टाकला आहे किंवा अजून या फोनवर आलेला नाही.',
+    notFoundMessage: 'हा ग्राहक हटवला आहे किंवा अजून या फोनवर आलेला नाही.',
     restore: 'परत आणा',
     restored: '{{name}} पुन्हा यादीत आले',
   },

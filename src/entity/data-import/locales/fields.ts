@@ -43,7 +43,7 @@ export const fieldMessages = defineMessages({
   },
   hi: {
     name: 'नाम',
-    category: 'श्रेणी',
+    category: 'प्रकार',
     unit: 'यूनिट',
     hsn: 'HSN',
     gstRate: 'GST',

@@ -52,7 +52,7 @@ export const problemMessages = defineMessages({
     missingValue: '{{field}} खाली है।',
     tooLong: '{{field}} {{value}} अक्षरों से लंबा है।',
     garbledText: '{{field}} बिगड़कर “{{value}}” हो गया है। मूल फ़ाइल Excel (.xlsx) में सेव करें।',
-    invalidAmount: '{{field}} “{{value}}” रकम नहीं है। 1250.50 ऐसे लिखें।',
+    invalidAmount: '{{field}} “{{value}}” राशि नहीं है। 1250.50 ऐसे लिखें।',
     invalidQuantity: '{{field}} “{{value}}” माल की यूनिट में 0 से 99,999 की संख्या नहीं है।',
     invalidGstRate: 'GST “{{value}}” नहीं चलेगा। 0, 5, 12, 18 या 28 लिखें।',
     invalidHsn: 'HSN “{{value}}” 4, 6 या 8 अंकों का होना चाहिए।',

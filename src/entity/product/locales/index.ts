@@ -21,7 +21,7 @@ export const messages = defineMessages({
     noBatchNumber: 'बॅच नंबर नाही',
     expiresToday: 'आज शेवटचा दिवस',
     daysLeft: { one: '1 दिवस उरला', other: '{{count}} दिवस उरले' },
-    expiredStock: 'मुदतबाह्य साठा',
+    expiredStock: 'मुदत संपलेला',
     notFoundTitle: 'हा माल सापडला नाही',
     notFoundMessage: 'तो दुसऱ्या फोनवरून हटवला असेल.',
   },
@@ -35,6 +35,6 @@ export const messages = defineMessages({
     daysLeft: { one: '1 दिन बचा', other: '{{count}} दिन बचे' },
     expiredStock: 'एक्सपायर स्टॉक',
     notFoundTitle: 'यह माल नहीं मिला',
-    notFoundMessage: 'शायद इसे दूसरे फोन से हटाया गया है।',
+    notFoundMessage: 'शायद इसे दूसरे फ़ोन से हटाया गया है।',
   },
 });

@@ -12,7 +12,7 @@ export const stockStatusMessages = defineMessages({
     lowStock: 'कमी साठा',
     nearExpiry: 'मुदत संपत आली',
     expired: 'मुदत संपली',
-    negativeStock: 'उणे साठा',
+    negativeStock: 'मायनस साठा',
     archived: 'बंद केलेला',
   },
   hi: {

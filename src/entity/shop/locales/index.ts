@@ -21,7 +21,7 @@ export const messages = defineMessages({
     billPrefix: 'बिल नंबरची सुरुवात',
     billPrefixHint: 'पुढचे बिल {{billNumber}} असेल',
     invalidBillPrefix: '1 ते 6 इंग्रजी अक्षरे किंवा आकडे वापरा',
-    invalidUpiId: 'shopname@okaxis असा UPI आयडी लिहा',
+    invalidUpiId: 'shopname@okaxis असा UPI ID लिहा',
   },
   hi: {
     name: 'दुकान का नाम',
@@ -32,6 +32,6 @@ export const messages = defineMessages({
     billPrefix: 'बिल नंबर की शुरुआत',
     billPrefixHint: 'अगला बिल {{billNumber}} होगा',
     invalidBillPrefix: '1 से 6 अंग्रेज़ी अक्षर या अंक लिखें',
-    invalidUpiId: 'shopname@okaxis जैसी UPI आईडी लिखें',
+    invalidUpiId: 'shopname@okaxis जैसी UPI ID लिखें',
   },
 });

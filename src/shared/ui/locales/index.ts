@@ -62,7 +62,7 @@ export const messages = defineMessages({
     applyDates: 'या तारखा वापरा',
   },
   hi: {
-    optional: 'वैकल्पिक',
+    optional: 'ज़रूरी नहीं',
     select: 'चुनें',
     clear: 'मिटाएँ',
     moreDetails: 'और जानकारी',

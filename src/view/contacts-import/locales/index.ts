@@ -49,7 +49,7 @@ export const messages = defineMessages({
     title: 'फ़ोन के संपर्क',
     search: 'नाम या नंबर खोजें',
     selectAll: 'सभी चुनें',
-    clearSelection: 'चुनाव हटाएँ',
+    clearSelection: 'सब हटाएँ',
     contactCount: { one: '1 संपर्क', other: '{{count}} संपर्क' },
     alreadyStored: '{{phone}} · पहले से ग्राहक',
     selectFirst: 'संपर्क चुनें',

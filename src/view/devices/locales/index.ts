@@ -34,7 +34,7 @@ export const messages = defineMessages({
     intro: 'बिल नंबर में हर फ़ोन का अलग अक्षर होता है, इसलिए नंबर कभी नहीं टकराते।',
     thisPhone: 'यह फ़ोन',
     signedOut: 'लॉगआउट',
-    lastSync: 'आख़िरी सिंक {{time}}',
+    lastSync: 'आखिरी सिंक {{time}}',
     neverSynced: 'अभी सिंक नहीं हुआ',
     signOut: 'लॉगआउट करें',
     signOutPhone: 'फ़ोन {{letter}} को लॉगआउट करें',

@@ -72,7 +72,7 @@ export const messages = defineMessages({
     hsn: 'HSN कोड',
     delete: 'माल हटाएँ',
     deleteTitle: '{{name}} हटाएँ?',
-    deleteMessage: 'यह माल और इसका स्टॉक सभी फोन से हट जाएगा। इसे वापस नहीं ला सकते।',
+    deleteMessage: 'यह माल और इसका स्टॉक सभी फ़ोन से हट जाएगा। इसे वापस नहीं ला सकते।',
     deleted: 'माल हटाया',
     archive: 'माल बंद करें',
     archiveTitle: '{{name}} बंद करें?',

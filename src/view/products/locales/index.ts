@@ -39,7 +39,7 @@ export const messages = defineMessages({
     lowStockEmpty: 'कोणताही साठा कमी नाही',
     nearExpiryEmpty: 'पुढील 30 दिवसांत कशाचीही मुदत संपत नाही',
     expiredEmpty: 'मुदत संपलेला साठा नाही',
-    negativeStockEmpty: 'कोणताही साठा उणे नाही',
+    negativeStockEmpty: 'कोणताही साठा मायनस नाही',
     archivedEmpty: 'बंद केलेला माल नाही',
     expiredHint: 'या मालाच्या काही साठ्याची मुदत संपली आहे. तो विकता येत नाही आणि मोजला जात नाही.',
     negativeStockHint:
@@ -65,6 +65,6 @@ export const messages = defineMessages({
     archivedEmpty: 'कोई बंद किया हुआ माल नहीं',
     expiredHint: 'इस माल का कुछ स्टॉक एक्सपायर है। वह न बिक सकता है, न गिना जाता है।',
     negativeStockHint:
-      'स्टॉक से ज़्यादा का बिल बना, अक्सर बिना इंटरनेट दो फोन से। कौन सा बैच गिनना है, यह देखने के लिए माल खोलें।',
+      'स्टॉक से ज़्यादा का बिल बना, अक्सर बिना इंटरनेट दो फ़ोन से। कौन सा बैच गिनना है, यह देखने के लिए माल खोलें।',
   },
 });

@@ -20,13 +20,13 @@ export const messages = defineMessages({
     devices: 'Phones',
     devicesHint: 'See who is signed in',
     backup: 'Backup',
-    backupHint: 'Download a copy or get it by mail',
+    backupHint: 'Download a copy or get it by email',
     exportBills: 'Export all bills',
     exportBillsHint: 'As PDF files',
     signOut: 'Sign out',
     signOutTitle: 'Sign out of this phone?',
     signOutMessage:
-      "The shop's records are removed from this phone and stay in the cloud. Signing in again needs the internet.",
+      "The shop's records are removed from this phone and stay on the server. Signing in again needs the internet.",
     signOutUnsent: {
       one: '1 record has not been sent yet. It stays on this phone, and other phones will not see it until you or the owner sign in here again.',
       other:
@@ -42,7 +42,7 @@ export const messages = defineMessages({
     synced: 'सर्व नोंदी सिंक झाल्या',
     unsent: { one: '1 नोंद अजून गेलेली नाही', other: '{{count}} नोंदी अजून गेलेल्या नाहीत' },
     shop: 'दुकानाची माहिती',
-    shopHint: 'GSTIN, बिल नंबर, परवाने, UPI आयडी',
+    shopHint: 'GSTIN, बिल नंबर, परवाने, UPI ID',
     printing: 'बिल छपाई',
     printingHint: 'कागदाचा आकार आणि बिलाची भाषा',
     branding: 'लोगो आणि सही',
@@ -58,7 +58,7 @@ export const messages = defineMessages({
     signOut: 'लॉगआउट करा',
     signOutTitle: 'या फोनवरून लॉगआउट करायचे?',
     signOutMessage:
-      'दुकानाच्या नोंदी या फोनवरून जातील, पण क्लाउडवर सुरक्षित राहतील. पुन्हा लॉगिनसाठी इंटरनेट लागेल.',
+      'दुकानाच्या नोंदी या फोनवरून जातील, पण सर्व्हरवर सुरक्षित राहतील. पुन्हा लॉगिनसाठी इंटरनेट लागेल.',
     signOutUnsent: {
       one: '1 नोंद अजून गेलेली नाही. ती याच फोनमध्ये राहील. तुम्ही किंवा मालकाने इथे पुन्हा लॉगिन करेपर्यंत ती इतर फोनवर दिसणार नाही.',
       other:
@@ -74,7 +74,7 @@ export const messages = defineMessages({
     synced: 'सब सिंक हो गया',
     unsent: { one: '{{count}} एंट्री भेजना बाकी', other: '{{count}} एंट्री भेजना बाकी' },
     shop: 'दुकान की जानकारी',
-    shopHint: 'GSTIN, बिल नंबर, लाइसेंस, UPI आईडी',
+    shopHint: 'GSTIN, बिल नंबर, लाइसेंस, UPI ID',
     printing: 'बिल की छपाई',
     printingHint: 'कागज़ का आकार और बिल की भाषा',
     branding: 'लोगो और दस्तखत',
@@ -90,7 +90,7 @@ export const messages = defineMessages({
     signOut: 'लॉगआउट करें',
     signOutTitle: 'इस फ़ोन से लॉगआउट करें?',
     signOutMessage:
-      'दुकान का हिसाब इस फ़ोन से हट जाएगा, पर क्लाउड पर सुरक्षित रहेगा। दोबारा लॉगिन के लिए इंटरनेट चाहिए।',
+      'दुकान का हिसाब इस फ़ोन से हट जाएगा, पर सर्वर पर सुरक्षित रहेगा। दोबारा लॉगिन के लिए इंटरनेट चाहिए।',
     signOutUnsent: {
       one: '{{count}} एंट्री भेजना बाकी है। यह हिसाब इसी फ़ोन में रहेगा, और आपके या मालिक के यहाँ दोबारा लॉगिन करने तक दूसरे फ़ोन पर नहीं दिखेगा।',
       other:

@@ -26,7 +26,7 @@ export const billExportMessages = defineMessages({
     billCount: { one: '1 बिल', other: '{{formattedCount}} बिल' },
     noBills: 'इन तारीखों में कोई बिल नहीं',
     noBillsHint: 'दूसरी तारीखें या दूसरा प्रकार चुनें।',
-    separateHint: 'हर बिल की एक PDF, भेजने या सहेजने के लिए।',
+    separateHint: 'हर बिल की एक PDF, भेजने या सेव करने के लिए।',
     archiveHint: 'हर बिल की एक PDF, सब ZIP फ़ाइल में। पूरा होने तक ऐप खुला रखें।',
     progress: 'PDF बन रही हैं',
     failed: 'PDF नहीं बन पाईं। फ़ोन में जगह देखकर फिर से कोशिश करें।',

@@ -41,7 +41,7 @@ export const messages = defineMessages({
     enteredTwice: 'दोनदा नोंद',
     cancelTitle: 'बिल {{number}} रद्द करायचे?',
     cancelEffect:
-      'माल परत साठ्यात जाईल आणि या बिलावर भरलेले पैसे मोकळे होतील. बिलाचा नंबर तसाच राहील. हे पुन्हा बदलता येत नाही.',
+      'माल परत साठ्यात जाईल आणि या बिलावरचे पैसे ग्राहकाचे जमा म्हणून राहतील. बिलाचा नंबर तसाच राहील. हे पुन्हा बदलता येत नाही.',
     cancelBill: 'बिल रद्द करा',
     cancelled: 'बिल {{number}} रद्द झाले',
     stockRestored: 'माल परत साठ्यात जमा झाला.',
@@ -50,7 +50,7 @@ export const messages = defineMessages({
     walkInUnallocated:
       'या बिलावर {{amount}} भरले होते. बिल पुन्हा करणार असाल तरी आधी पैसे परत दिल्याची नोंद करा, नाहीतर ते दोनदा मोजले जातील.',
     copyBill: 'यावरून नवीन बिल करा',
-    recordRefund: 'पैसे परत केल्याची नोंद',
+    recordRefund: 'पैसे परत दिल्याची नोंद करा',
     voidTitle: '{{amount}} ची जमा नोंद रद्द करायची?',
     voidEffect: 'या रकमेने भरलेली बिले पुन्हा बाकी होतील. नोंद यादीत दिसत राहील. हे पुन्हा बदलता येत नाही.',
     voidPayment: 'जमा नोंद रद्द करा',
@@ -60,7 +60,7 @@ export const messages = defineMessages({
     refundAmount: 'परत दिलेली रक्कम',
     refundTooLarge: '{{amount}} किंवा कमी रक्कम भरा',
     saveRefund: 'नोंद सेव्ह करा',
-    refundSaved: 'पैसे परत केल्याची नोंद झाली',
+    refundSaved: 'पैसे परत दिल्याची नोंद झाली',
     nothingToRefund: 'परत करण्यासारखे काही नाही',
     nothingToRefundMessage: 'बिलाला न लावलेली रक्कम नाही.',
   },
@@ -72,7 +72,7 @@ export const messages = defineMessages({
     enteredTwice: 'दो बार एंट्री',
     cancelTitle: 'बिल {{number}} रद्द करें?',
     cancelEffect:
-      'माल वापस स्टॉक में जाएगा और इस बिल पर जमा पैसे खाली हो जाएँगे। बिल का नंबर वही रहेगा। इसे बाद में बदला नहीं जा सकता।',
+      'माल वापस स्टॉक में जाएगा और इस बिल के पैसे ग्राहक के नाम जमा रहेंगे। बिल का नंबर वही रहेगा। इसे बाद में बदला नहीं जा सकता।',
     cancelBill: 'बिल रद्द करें',
     cancelled: 'बिल {{number}} रद्द हुआ',
     stockRestored: 'माल वापस स्टॉक में आ गया।',
@@ -81,7 +81,7 @@ export const messages = defineMessages({
     walkInUnallocated:
       'इस बिल पर {{amount}} जमा थे। बिल दोबारा बनाना हो तब भी पहले पैसे लौटाने की एंट्री करें, वरना ये दो बार गिने जाएँगे।',
     copyBill: 'इससे नया बिल बनाएँ',
-    recordRefund: 'पैसे वापसी की एंट्री',
+    recordRefund: 'पैसे लौटाने की एंट्री करें',
     voidTitle: '{{amount}} की जमा एंट्री रद्द करें?',
     voidEffect:
       'इस राशि से भरे बिल फिर बकाया हो जाएँगे। एंट्री सूची में दिखती रहेगी। इसे बाद में बदला नहीं जा सकता।',
@@ -92,7 +92,7 @@ export const messages = defineMessages({
     refundAmount: 'लौटाई हुई राशि',
     refundTooLarge: '{{amount}} या कम राशि डालें',
     saveRefund: 'एंट्री सेव करें',
-    refundSaved: 'पैसे वापसी की एंट्री हुई',
+    refundSaved: 'पैसे लौटाने की एंट्री हुई',
     nothingToRefund: 'लौटाने को कुछ नहीं',
     nothingToRefundMessage: 'कोई राशि बिना बिल के नहीं है।',
   },

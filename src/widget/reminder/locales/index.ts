@@ -15,7 +15,7 @@ export const messages = defineMessages({
   },
   mr: {
     remind: 'आठवण',
-    remindCustomer: '{{name}} यांना WhatsApp वर आठवण करा',
+    remindCustomer: '{{name}} यांना WhatsApp वर आठवण पाठवा',
     noPhone: 'मोबाईल नंबर नाही, त्यामुळे आठवण पाठवता येत नाही.',
     lastReminded: 'शेवटची आठवण: {{date}}',
     greeting: 'नमस्कार {{name}},',
@@ -29,7 +29,7 @@ export const messages = defineMessages({
     remind: 'याद दिलाएँ',
     remindCustomer: '{{name}} को WhatsApp पर याद दिलाएँ',
     noPhone: 'मोबाइल नंबर नहीं है, इसलिए याद नहीं दिला सकते।',
-    lastReminded: 'पिछली याद: {{date}}',
+    lastReminded: 'याद दिलाया: {{date}}',
     greeting: 'नमस्ते {{name}},',
     outstanding: '{{shop}} में आपका {{amount}} बकाया है।',
     otherDebits: { one: '1 और बिल: {{amount}}', other: '{{count}} और बिल: {{amount}}' },

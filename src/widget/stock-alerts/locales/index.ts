@@ -12,7 +12,7 @@ export const messages = defineMessages({
     turnOn: 'Turn on notifications',
   },
   mr: {
-    lowStockTitle: { one: 'साठा कमी झाला', other: '{{count}} मालांचा साठा कमी झाला' },
+    lowStockTitle: { one: 'साठा कमी झाला', other: '{{count}} वस्तूंचा साठा कमी झाला' },
     lowStockItem: '{{name}}: {{quantity}} शिल्लक',
     nearExpiryTitle: { one: 'एका बॅचची मुदत संपत आली', other: '{{count}} बॅचची मुदत संपत आली' },
     nearExpiryItem: '{{name}}: {{quantity}}, मुदत {{date}}',
@@ -26,7 +26,7 @@ export const messages = defineMessages({
     nearExpiryTitle: { one: 'एक बैच की एक्सपायरी पास है', other: '{{count}} बैच की एक्सपायरी पास है' },
     nearExpiryItem: '{{name}}: {{quantity}}, एक्सपायरी {{date}}',
     moreItems: 'और {{count}}',
-    permissionOff: 'सूचनाएँ बंद हैं। स्टॉक कम होने या एक्सपायरी पास आने पर यह फोन नहीं बताएगा।',
+    permissionOff: 'सूचनाएँ बंद हैं। स्टॉक कम होने या एक्सपायरी पास आने पर यह फ़ोन नहीं बताएगा।',
     turnOn: 'सूचनाएँ चालू करें',
   },
 });
