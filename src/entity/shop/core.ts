@@ -1,1 +1,2 @@
 export { updateShop } from './api/updateShop';
+export { LICENCE_FIELDS } from './model/licenceFields';

@@ -27,6 +27,7 @@ export {
   formatQuantity,
 } from './formatNumber';
 export { getOrCreate } from './getOrCreate';
+export { joinDetails } from './joinDetails';
 export {
   MAX_AMOUNT_PAISE,
   MAX_BATCH_NUMBER_LENGTH,

@@ -1,3 +1,4 @@
 export { ReminderButton } from './ui/ReminderButton';
 export { ReminderStatus } from './ui/ReminderStatus';
-export { useReminderDates, useSendReminder } from './ui/useReminders';
+export { useReminderDates } from './ui/useReminderDates';
+export { useSendReminder } from './ui/useSendReminder';

@@ -1,3 +1,3 @@
-export { writeCsvFiles } from './api/writeReportFiles';
+export { writeCsvFiles } from './api/writeCsvFiles';
 export { ShareReportButton } from './ui/ShareReportButton';
-export { writeWorkbookFile } from './api/writeReportFiles';
+export { writeWorkbookFile } from './api/writeWorkbookFile';

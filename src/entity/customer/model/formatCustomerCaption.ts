@@ -1,7 +1,7 @@
 import type { CustomerRecord } from '~/shared/api';
-import { formatPhone } from '~/shared/lib';
+import { formatPhone, joinDetails } from '~/shared/lib';
 
 /** Returns "Shirur · 98765 43210", without the parts that are missing. */
 export function formatCustomerCaption({ village, phone }: CustomerRecord): string {
-  return [village, phone && formatPhone(phone)].filter(Boolean).join(' · ');
+  return joinDetails([village, phone && formatPhone(phone)]);
 }

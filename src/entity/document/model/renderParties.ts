@@ -1,10 +1,9 @@
+import { LICENCE_FIELDS } from '~/entity/shop/core';
 import type { BillBuyer, BillSeller } from '~/shared/api';
 import { html, renderParagraphs, type Html } from '~/shared/document/core';
 import { formatPhone } from '~/shared/lib';
 
 import type { DocumentText } from './createDocumentText';
-
-const LICENCE_FIELDS = ['seedLicence', 'fertilizerLicence', 'pesticideLicence'] as const;
 
 /** Renders the non-empty `values` on one line, which wraps between them where possible. */
 export function renderInlineList(values: readonly (Html | string | null | false)[]): Html | null {

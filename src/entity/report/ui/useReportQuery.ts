@@ -2,7 +2,12 @@ import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { useShopStore, type ScanOptions, type ShopStore } from '~/shared/storage';
+import {
+  LOCAL_QUERY_OPTIONS,
+  useShopStore,
+  type ScanOptions,
+  type ShopStore,
+} from '~/shared/storage';
 
 import { listReportSources } from '../api/listReportSources';
 
@@ -42,11 +47,7 @@ export function useReportQuery<Result>(
       });
       return { sources, result };
     },
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
-    staleTime: Infinity,
-    structuralSharing: false,
+    ...LOCAL_QUERY_OPTIONS,
   });
 
   const sourcesRef = useRef(data?.sources);

@@ -1,6 +1,7 @@
 import { hashKey, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ShopStore } from '../ShopStore';
+import { LOCAL_QUERY_OPTIONS } from './localQueryOptions';
 import { useShopStore } from './useShopStore';
 
 /**
@@ -18,10 +19,6 @@ export function useShopQuery<Result>(
     queryFn: ({ signal }) => read(store, signal),
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.queryKey[0] === argumentHash ? previousData : undefined,
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
-    staleTime: Infinity,
-    structuralSharing: false,
+    ...LOCAL_QUERY_OPTIONS,
   });
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { searchBills, type BillFilter, type BillSearchResult } from '~/entity/bill-search';
 import { sumItems } from '~/shared/lib';
-import { useShopStore } from '~/shared/storage';
+import { LOCAL_QUERY_OPTIONS, useShopStore } from '~/shared/storage';
 
 const FIRST_PAGE_SIZE = 40;
 
@@ -22,11 +22,7 @@ export function useBillSearch(filter: BillFilter) {
     queryFn: ({ signal }) => searchBills(store, filter, { minimumCount, signal }),
     placeholderData: (data, previousQuery) =>
       previousQuery?.queryKey[0] === filterHash ? data : undefined,
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
-    staleTime: Infinity,
-    structuralSharing: false,
+    ...LOCAL_QUERY_OPTIONS,
   });
 
   function loadMore() {

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useServices } from '~/shared/services';
 
+import { LOCAL_QUERY_OPTIONS } from '~/shared/storage';
 import { readContacts } from '../api/readContacts';
 
 /** Asks for the permission once. While it is denied, checks again on each return from Settings. */
@@ -17,11 +18,7 @@ export function useDeviceContacts() {
       hasRequestedRef.current = true;
       return readContacts(contacts, shouldRequestPermission);
     },
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
-    staleTime: Infinity,
-    structuralSharing: false,
+    ...LOCAL_QUERY_OPTIONS,
   });
   const { data, refetch } = query;
 

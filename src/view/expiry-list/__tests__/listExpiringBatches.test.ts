@@ -1,5 +1,5 @@
 import { buildBatch, buildStockMovement, createTestShop } from '../../../../dev/factories';
-import { listExpiringBatches } from '../model/listExpiringBatches';
+import { listExpiringBatches } from '../api/listExpiringBatches';
 
 test('lists the batches that expire by the date, the earliest first, with their value', async () => {
   const { store, product } = await createTestShop();

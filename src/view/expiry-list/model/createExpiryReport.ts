@@ -3,7 +3,7 @@ import { createFormatter, createTranslator, type Language } from '~/shared/i18n/
 import type { CalendarDate } from '~/shared/lib';
 
 import { messages } from '../locales';
-import type { ExpiringBatch } from './listExpiringBatches';
+import type { ExpiringBatch } from '../api/listExpiringBatches';
 
 export function createExpiryReport(
   rows: readonly ExpiringBatch[],

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { readDraft, setCustomer, updateLine, writeDraft } from '~/entity/bill-draft/core';
 
 import { buildDraft, buildDraftLine, createTestShop } from '../../../../dev/factories';
-import { openEditor } from '../model/openEditor';
+import { openEditor } from '../api/openEditor';
 import { selectLine } from '../model/selectLine';
 
 /** Opens a shop whose storage holds an unfinished walk-in bill with two lines. */

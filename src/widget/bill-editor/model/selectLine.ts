@@ -1,6 +1,6 @@
 import { multiplyRate } from '~/shared/lib';
 
-import type { EditorState } from './DraftEditor';
+import type { EditorState } from '../api/DraftEditor';
 
 /** Returns what a line shows. An edit of another line leaves the result shallowly equal. */
 export function selectLine({ draft, evaluation }: EditorState, lineId: string) {

@@ -9,7 +9,7 @@ import { confirm, useToast } from '~/shared/ui';
 
 import { messages } from '../locales';
 import { describeBillIssue } from '../model/describeIssue';
-import type { DraftEditor } from '../model/DraftEditor';
+import type { DraftEditor } from '../api/DraftEditor';
 
 /** Returns a function that adds a product to the draft, or tells the user why it cannot. */
 export function useAddProduct(editor: DraftEditor): (stock: ProductStock) => void {

@@ -5,7 +5,7 @@ import { formatMoney } from '~/shared/lib';
 import { confirm } from '~/shared/ui';
 
 import { messages } from '../locales';
-import type { OpenedEditor } from '../model/openEditor';
+import type { OpenedEditor } from '../api/openEditor';
 
 async function resolveConflict({ editor, conflictingDraft }: OpenedEditor): Promise<void> {
   if (conflictingDraft === null) return;

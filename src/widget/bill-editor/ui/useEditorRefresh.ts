@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { useToday } from '~/shared/ui';
 
-import type { DraftEditor } from '../model/DraftEditor';
+import type { DraftEditor } from '../api/DraftEditor';
 
 /** Keeps the evaluation current across pulls, midnight and visits to other screens. */
 export function useEditorRefresh(editor: DraftEditor): void {

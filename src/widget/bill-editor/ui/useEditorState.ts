@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { DraftEditor, EditorState } from '../model/DraftEditor';
+import type { DraftEditor, EditorState } from '../api/DraftEditor';
 
 /** Re-renders only when the result of `select` changes, compared shallowly. */
 export function useEditorState<Value>(

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
-import { useShopStore } from '~/shared/storage';
+import { LOCAL_QUERY_OPTIONS, useShopStore } from '~/shared/storage';
 
-import { openEditor, type EditorRequest } from '../model/openEditor';
+import { openEditor, type EditorRequest } from '../api/openEditor';
 
 /** Opens the editor once for each mount and `request`. */
 export function useOpenedEditor(request: EditorRequest) {
@@ -11,10 +11,6 @@ export function useOpenedEditor(request: EditorRequest) {
   return useQuery({
     queryKey: ['billEditor', useId(), request],
     queryFn: () => openEditor(store, request),
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
-    staleTime: Infinity,
-    structuralSharing: false,
+    ...LOCAL_QUERY_OPTIONS,
   });
 }

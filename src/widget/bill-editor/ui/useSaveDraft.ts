@@ -5,7 +5,8 @@ import { useSingleFlight, useToast } from '~/shared/ui';
 
 import { messages } from '../locales';
 import { describeFirstIssue } from '../model/describeIssue';
-import { SHEETS_BY_ISSUE, type EditorProps } from './editorProps';
+import type { EditorProps } from '../model/EditorProps';
+import { SHEETS_BY_ISSUE } from '../model/editorSheets';
 
 export interface SaveDraftProps extends EditorProps {
   onSaved: (bill: BillRecord) => void;

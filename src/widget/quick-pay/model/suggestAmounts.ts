@@ -1,5 +1,7 @@
+import { PAISE_PER_RUPEE } from '~/shared/lib';
+
 const ROUND_AMOUNTS_PAISE = [100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000].map(
-  (rupees) => rupees * 100
+  (rupees) => rupees * PAISE_PER_RUPEE
 );
 const DEFAULT_AMOUNTS_PAISE = [500_00, 1000_00, 2000_00];
 

@@ -25,7 +25,7 @@ import {
 
 import { messages } from '../../locales';
 import { createAdjustmentSchema } from '../../model/createAdjustmentSchema';
-import type { BatchProps } from '../batchProps';
+import type { BatchProps } from '../../model/BatchProps';
 
 export function AdjustSheet({ product, batch, onClose }: BatchProps & { onClose: () => void }) {
   const t = useTranslation(messages);

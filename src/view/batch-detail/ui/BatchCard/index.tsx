@@ -7,7 +7,7 @@ import { useShopStore } from '~/shared/storage';
 import { Card, Divider, Notice, Text, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { BatchProps } from '../batchProps';
+import type { BatchProps } from '../../model/BatchProps';
 
 export function BatchCard({ product, batch }: BatchProps) {
   const t = useTranslation(messages);

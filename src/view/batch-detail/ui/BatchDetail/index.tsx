@@ -9,7 +9,7 @@ import { Button, IconButton, Screen, SegmentedControl } from '~/shared/ui';
 import { messages } from '../../locales';
 import { AdjustSheet } from '../AdjustSheet';
 import { BatchCard } from '../BatchCard';
-import type { BatchProps } from '../batchProps';
+import type { BatchProps } from '../../model/BatchProps';
 import { BuyerList } from '../BuyerList';
 import { EditBatchSheet } from '../EditBatchSheet';
 import { MovementList } from '../MovementList';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { BuyerAvatar, getBillPath } from '~/entity/bill';
 import { createPdf } from '~/shared/document';
 import { commonMessages, useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
-import { formatQuantity } from '~/shared/lib';
+import { formatQuantity, joinDetails } from '~/shared/lib';
 import { useServices } from '~/shared/services';
 import { useShopQuery, useShopStore } from '~/shared/storage';
 import { Button, EmptyState, List, ListRow, QueryResult } from '~/shared/ui';
@@ -13,7 +13,7 @@ import { readMovementHistory } from '../../api/readMovementHistory';
 import { messages } from '../../locales';
 import { createBuyerDocument } from '../../model/createBuyerDocument';
 import { listBatchSales, type BatchSale } from '../../model/listBatchSales';
-import type { BatchProps } from '../batchProps';
+import type { BatchProps } from '../../model/BatchProps';
 
 export function BuyerList({ product, batch, header }: BatchProps & { header: ReactElement }) {
   const t = useTranslation(messages);
@@ -38,7 +38,7 @@ export function BuyerList({ product, batch, header }: BatchProps & { header: Rea
       <ListRow
         leading={<BuyerAvatar name={bill.buyer?.name} />}
         title={bill.buyer?.name ?? translateCommon('walkIn')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         value={formatQuantityWithUnit(soldMilli, product.unit)}
         valueCaption={
           returnedMilli > 0

@@ -15,7 +15,7 @@ import { useShopStore } from '~/shared/storage';
 import { Button, FormTextField, Sheet, useFormSubmit, useToast, useZodForm } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { BatchProps } from '../batchProps';
+import type { BatchProps } from '../../model/BatchProps';
 
 export function EditBatchSheet({ product, batch, onClose }: BatchProps & { onClose: () => void }) {
   const t = useTranslation(messages);

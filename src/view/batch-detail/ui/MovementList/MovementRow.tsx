@@ -4,7 +4,7 @@ import { getBillPath, type BillKey } from '~/entity/bill';
 import type { BatchMovement } from '~/entity/product';
 import type { Unit } from '~/shared/api';
 import { useFormatter, useTranslation, type TranslatorOf } from '~/shared/i18n';
-import { formatQuantity } from '~/shared/lib';
+import { formatQuantity, joinDetails } from '~/shared/lib';
 import { IconTile, ListRow, Text, useToday, type IconName, type Tone } from '~/shared/ui';
 
 import type { MovementItem } from '../../api/readMovementHistory';
@@ -60,7 +60,7 @@ export function MovementRow({ item, unit }: { item: MovementItem; unit: Unit }) 
     <ListRow
       leading={<IconTile icon={icon} tone={tone} shape="circle" />}
       title={title}
-      subtitle={[formatRelativeDate(record.date, today), ...details].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([formatRelativeDate(record.date, today), ...details])}
       value={
         <Text variant="bodyStrong" color={isIncrease ? 'primary' : 'foreground'}>
           {`${isIncrease ? '+' : '−'} ${formatQuantityWithUnit(Math.abs(quantityMilli), unit)}`}

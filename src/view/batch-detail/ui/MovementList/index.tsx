@@ -6,7 +6,7 @@ import { Button, EmptyState, List, QueryResult } from '~/shared/ui';
 
 import { readMovementHistory } from '../../api/readMovementHistory';
 import { messages } from '../../locales';
-import type { BatchProps } from '../batchProps';
+import type { BatchProps } from '../../model/BatchProps';
 import { MovementRow } from './MovementRow';
 
 /** An unnumbered batch can sell daily for years, so its full history is read on request. */

@@ -4,7 +4,7 @@ import { billMessages } from '~/entity/bill';
 import { formatBatchLabel } from '~/entity/product';
 import type { BillLine } from '~/shared/api';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
-import { formatMoney, multiplyRate } from '~/shared/lib';
+import { formatMoney, joinDetails, multiplyRate } from '~/shared/lib';
 import { Amount, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -19,14 +19,12 @@ function BillLineRow({ line }: { line: BillLine }) {
   const language = useLanguage();
   const { formatDate, formatQuantityWithUnit } = useFormatter();
   const { gstRate, quantityMilli, ratePaise } = line;
-  const traceText = [
+  const traceText = joinDetails([
     line.manufacturer,
     line.batchNumber && formatBatchLabel(line.batchNumber, language),
     line.expiryDate && translateBill('expiryDate', { date: formatDate(line.expiryDate) }),
     line.hsn && `HSN ${line.hsn}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <View accessible className="border-b border-border py-2.5">

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { BuyerAvatar } from '~/entity/bill';
 import type { BillRecord } from '~/shared/api';
 import { commonMessages, useTranslation } from '~/shared/i18n';
-import { formatPhone } from '~/shared/lib';
+import { formatPhone, joinDetails } from '~/shared/lib';
 import { ListRow, Text } from '~/shared/ui';
 
 export function BuyerRow({ bill: { buyer, customerId } }: { bill: BillRecord }) {
   const t = useTranslation(commonMessages);
   const detailLines = [
-    [buyer?.village, buyer?.phone && formatPhone(buyer.phone)].filter(Boolean).join(' · '),
+    joinDetails([buyer?.village, buyer?.phone && formatPhone(buyer.phone)]),
     buyer?.address,
     buyer?.gstin && `GSTIN ${buyer.gstin}`,
   ].filter(Boolean);

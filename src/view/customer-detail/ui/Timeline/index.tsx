@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { buildTimeline, type Account, type PaymentKey } from '~/entity/ledger';
 import type { CustomerRecord } from '~/shared/api';
 import { useFormatter, useTranslation } from '~/shared/i18n';
-import { groupItems } from '~/shared/lib';
+import { getMonthKey, groupItems } from '~/shared/lib';
 import { EmptyState, SectionList } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -18,7 +18,7 @@ export function Timeline({ customer, account }: { customer: CustomerRecord; acco
   const [paymentKey, setPaymentKey] = useState<PaymentKey | null>(null);
   const sections = useMemo(() => {
     const items = buildTimeline(account).reverse();
-    const itemsByMonth = groupItems(items, ({ entry }) => entry.date.slice(0, 7));
+    const itemsByMonth = groupItems(items, ({ entry }) => getMonthKey(entry.date));
     return Array.from(itemsByMonth, ([key, items]) => ({ key, title: formatMonth(key), items }));
   }, [account, formatMonth]);
 

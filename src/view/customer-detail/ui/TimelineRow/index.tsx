@@ -9,7 +9,7 @@ import {
   type TimelineItem,
 } from '~/entity/ledger';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
-import { formatMoney } from '~/shared/lib';
+import { formatMoney, joinDetails } from '~/shared/lib';
 import { Amount, IconTile, ListRow, type IconName, type Tone } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -54,7 +54,7 @@ export function TimelineRow({ account, item, onOpenPayment }: TimelineRowProps) 
       leading={<IconTile shape="circle" icon={icon} tone={isRevoked ? 'secondary' : tone} />}
       title={formatTimelineTitle(item, language)}
       titleColor={isRevoked ? 'secondary' : undefined}
-      subtitle={[formatDayMonth(entry.date), detail].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([formatDayMonth(entry.date), detail])}
       value={<Amount isSigned paise={changePaise} color={isRevoked ? 'secondary' : amountColor} />}
       valueCaption={t(balancePaise < 0 ? 'advanceBalance' : 'balance', {
         amount: formatMoney(Math.abs(balancePaise)),

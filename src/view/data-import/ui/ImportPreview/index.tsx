@@ -26,10 +26,13 @@ interface ImportPreviewProps {
   onChangeMapping: (mapping: ColumnMapping) => Promise<void>;
 }
 
+function getRank({ status, problems }: ImportRow): number {
+  if (status === 'invalid') return 0;
+  return problems.length > 0 ? 1 : 2;
+}
+
 /** Lists errors, then warnings, then the other rows, each in the order of the file. */
-function sortByUrgency(rows: ImportRow[]): ImportRow[] {
-  const getRank = ({ status, problems }: ImportRow) =>
-    Number(status !== 'invalid') + Number(problems.length === 0);
+function sortBySeverity(rows: ImportRow[]): ImportRow[] {
   return [...rows].sort(
     (left, right) => getRank(left) - getRank(right) || left.rowNumber - right.rowNumber
   );
@@ -41,7 +44,7 @@ export function ImportPreview({ file, onChooseFile, onChangeMapping }: ImportPre
   const runTask = useCancellableTask();
   const { showSuccess } = useToast();
   const [isTaxQuestionOpen, setIsTaxQuestionOpen] = useState(false);
-  const rows = useMemo(() => sortByUrgency(file.rows), [file.rows]);
+  const rows = useMemo(() => sortBySeverity(file.rows), [file.rows]);
   const count = useMemo(() => rows.filter(({ status }) => status === 'new').length, [rows]);
   const { kind } = file.table;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatProblem, isBlockingProblem, type ImportRow } from '~/entity/data-import';
 import { formatBalance } from '~/entity/ledger';
 import { createFormatter, useLanguage, useTranslation, type Language } from '~/shared/i18n';
-import { formatMoney, formatPhone } from '~/shared/lib';
+import { formatMoney, formatPhone, joinDetails } from '~/shared/lib';
 import { Badge, ListRow, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -41,7 +41,7 @@ export function ImportRowItem({
       <ListRow
         hasDivider={false}
         title={values.name || rowLabel}
-        subtitle={status === 'invalid' ? rowLabel : details.filter(Boolean).join(' · ')}
+        subtitle={status === 'invalid' ? rowLabel : joinDetails(details)}
         value={
           status === 'new' ? (
             value

@@ -2,6 +2,7 @@ import { useActiveShop } from '~/entity/auth';
 import { findMember, getMemberName, revokeDevice } from '~/entity/member';
 import type { Device } from '~/shared/api';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
+import { joinDetails } from '~/shared/lib';
 import { Avatar, Badge, confirm, IconButton, ListRow, useToast } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -49,9 +50,7 @@ export function DeviceRow({ device, onRevoked }: DeviceRowProps) {
   return (
     <ListRow
       leading={<Avatar name={letter} />}
-      title={[`${store.shop.billPrefix}-${letter}`, memberName, device.name]
-        .filter(Boolean)
-        .join(' · ')}
+      title={joinDetails([`${store.shop.billPrefix}-${letter}`, memberName, device.name])}
       subtitle={
         lastSyncAt === null ? t('neverSynced') : t('lastSync', { time: formatDateTime(lastSyncAt) })
       }

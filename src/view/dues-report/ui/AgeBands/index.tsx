@@ -6,7 +6,7 @@ import { sumItems } from '~/shared/lib';
 import { Amount, Pressable, Text, useColors } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import { BAND_TONES } from './bandTones';
+import { BAND_TONES } from '../../model/bandTones';
 
 interface AgeBandsProps {
   dues: readonly CustomerDues[];

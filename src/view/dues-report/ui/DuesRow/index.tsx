@@ -6,7 +6,7 @@ import { Amount, Badge, ListRow } from '~/shared/ui';
 import { ReminderButton } from '~/widget/reminder';
 
 import { messages } from '../../locales';
-import { BAND_TONES } from '../AgeBands/bandTones';
+import { BAND_TONES } from '../../model/bandTones';
 
 export function DuesRow({ dues: { customer, duePaise, ageDays } }: { dues: CustomerDues }) {
   const t = useTranslation(messages);

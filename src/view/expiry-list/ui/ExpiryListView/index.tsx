@@ -9,7 +9,7 @@ import { ShareReportButton } from '~/widget/report-share';
 
 import { messages } from '../../locales';
 import { createExpiryReport } from '../../model/createExpiryReport';
-import { listExpiringBatches, type ExpiringBatch } from '../../model/listExpiringBatches';
+import { listExpiringBatches, type ExpiringBatch } from '../../api/listExpiringBatches';
 import { ExpiryRow } from '../ExpiryRow';
 
 const DAY_COUNTS = [30, 90, 180, 365];

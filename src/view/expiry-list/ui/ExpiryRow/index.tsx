@@ -6,7 +6,7 @@ import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
 import { ListRow } from '~/shared/ui';
 
-import type { ExpiringBatch } from '../../model/listExpiringBatches';
+import type { ExpiringBatch } from '../../api/listExpiringBatches';
 
 export function ExpiryRow({ row }: { row: ExpiringBatch }) {
   const t = useTranslation(reportMessages);

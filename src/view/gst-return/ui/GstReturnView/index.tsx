@@ -15,7 +15,7 @@ import { Screen } from '~/shared/ui';
 import { ShareReportButton } from '~/widget/report-share';
 
 import { createGstReport } from '../../model/createGstReport';
-import { getDefaultPeriod } from '../../model/getDefaultPeriod';
+import { getDefaultPeriod } from '../../api/getDefaultPeriod';
 import { GstReturnContent } from '../GstReturnContent';
 import { ShareCsvButton } from '../ShareCsvButton';
 

@@ -12,7 +12,7 @@ import { SyncBanner } from '~/widget/sync-banner';
 import { messages } from '../../locales';
 import { RecentBills } from '../RecentBills';
 import { StockAlerts } from '../StockAlerts';
-import { SummaryCard } from '../SummaryCard';
+import { TodayCard } from '../TodayCard';
 
 export function HomeView() {
   const t = useTranslation(messages);
@@ -32,7 +32,7 @@ export function HomeView() {
         />
       }>
       <SyncBanner />
-      <SummaryCard />
+      <TodayCard />
       <View className="flex-row gap-3">
         <Button
           icon="add"

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { batchMessages, ExpiryBadge, formatBatchLabel, type BatchStock } from '~/entity/product';
 import type { Unit } from '~/shared/api';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
-import { formatMoney } from '~/shared/lib';
+import { formatMoney, joinDetails } from '~/shared/lib';
 import { Badge, ListRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -23,7 +23,7 @@ export function BatchRow({ batch, stockMilli, unit }: BatchStock & { unit: Unit 
   return (
     <ListRow
       title={formatBatchLabel(batchNumber, language)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       value={formatQuantityWithUnit(stockMilli, unit)}
       valueCaption={
         stockMilli < 0 ? (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { computeUnitTotals, sumTax } from '~/entity/bill';
 import { zGstRate } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
-import { formatMoney, parseAmount } from '~/shared/lib';
+import { formatMoney, joinDetails, parseAmount } from '~/shared/lib';
 import {
   Card,
   FormSelectField,
@@ -73,7 +73,7 @@ export function PriceFields() {
           <ValueRow isTotal label={t('customerPays')} value={formatMoney(totals.totalPaise)} />
           {gstRate > 0 && (
             <Text variant="caption" color="secondary">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </Text>
           )}
         </Card>

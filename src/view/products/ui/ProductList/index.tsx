@@ -1,47 +1,19 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
-import {
-  getCategoryName,
-  listCategories,
-  ProductRow,
-  searchProducts,
-  stockStatusMessages,
-  useInventory,
-  type ProductStock,
-} from '~/entity/product';
-import { useLanguage, useTranslation } from '~/shared/i18n';
-import { formatCount, groupItems } from '~/shared/lib';
-import { useShopStore, useShopValue } from '~/shared/storage';
+import { ProductRow, stockStatusMessages, type ProductStock } from '~/entity/product';
+import { useTranslation } from '~/shared/i18n';
 import { Button, EmptyState, NoResults, Notice, SectionList } from '~/shared/ui';
 import { AlertPermissionNotice } from '~/widget/stock-alerts';
 
 import { messages } from '../../locales';
-import { filterProducts, type ProductFilter } from '../../model/productFilter';
+import type { ProductFilter } from '../../model/productFilter';
+import { useProductSections } from './useProductSections';
 
 interface ProductListProps {
   filter: ProductFilter | undefined;
   query: string;
   onClearFilter: () => void;
-}
-
-function useSections(filter: ProductFilter | undefined, query: string) {
-  const store = useShopStore();
-  const language = useLanguage();
-  const inventory = useInventory();
-  const categories = useShopValue(listCategories);
-  const products = useMemo(() => filterProducts(inventory, filter), [inventory, filter]);
-  return useMemo(() => {
-    const matches = searchProducts(store, query, products);
-    const matchesByCategoryId = groupItems(matches, ({ product }) => product.categoryId);
-    return categories.flatMap((category) => {
-      const items = matchesByCategoryId.get(category.id);
-      if (!items) return [];
-      const title = `${getCategoryName(category, language)} · ${formatCount(items.length)}`;
-      return [{ key: category.id, title, items }];
-    });
-  }, [store, query, products, categories, language]);
 }
 
 function renderProduct(stock: ProductStock) {
@@ -53,7 +25,7 @@ function renderProduct(stock: ProductStock) {
 export function ProductList({ filter, query, onClearFilter }: ProductListProps) {
   const t = useTranslation(messages);
   const translateStatus = useTranslation(stockStatusMessages);
-  const sections = useSections(filter, query);
+  const sections = useProductSections(filter, query);
   const clearButton = filter && (
     <Button variant="secondary" label={t('showAll')} onPress={onClearFilter} />
   );

@@ -16,7 +16,7 @@ import { useShopValue, type ShopStore } from '~/shared/storage';
 import { Button, Icon, Pressable, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import { listChartSales } from '../../model/listChartSales';
+import { listChartSales } from '../../api/listChartSales';
 import { SalesChart } from '../SalesChart';
 
 interface SalesCardProps {

@@ -59,7 +59,11 @@ export function ReturnForm({ details }: { details: BillDetails }) {
   }, translateCommon('saveFailed'));
 
   function selectAll() {
-    setTexts({ ...lines.map((line) => formatQuantity(line.remainingMilli)) });
+    setTexts(
+      Object.fromEntries(
+        lines.map((line, lineIndex) => [lineIndex, formatQuantity(line.remainingMilli)])
+      )
+    );
   }
 
   return (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { formatBatchLabel } from '~/entity/product';
 import { fieldErrorMessages, useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
-import { formatQuantity } from '~/shared/lib';
+import { formatQuantity, joinDetails } from '~/shared/lib';
 import { Amount, Stepper, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -33,7 +33,7 @@ export function ReturnLine({ line, creditPaise, onChangeText }: ReturnLineProps)
       <View>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="secondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       {(remainingMilli > 0 || error !== null) && (

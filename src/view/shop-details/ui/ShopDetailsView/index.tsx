@@ -2,7 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { formatBillNumber } from '~/entity/bill/core';
-import { ShopSetupFields, updateShop, useShopDetailsForm } from '~/entity/shop';
+import { LICENCE_FIELDS, ShopSetupFields, updateShop, useShopDetailsForm } from '~/entity/shop';
 import { commonMessages, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import {
@@ -19,8 +19,6 @@ import {
 } from '~/shared/ui';
 
 import { messages } from '../../locales';
-
-const LICENCE_FIELDS = ['seedLicence', 'fertilizerLicence', 'pesticideLicence'] as const;
 
 export function ShopDetailsView() {
   const t = useTranslation(messages);

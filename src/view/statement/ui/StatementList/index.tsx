@@ -1,10 +1,11 @@
 import { documentMessages, type Statement } from '~/entity/document';
-import { formatBalance, formatTimelineTitle, type TimelineItem } from '~/entity/ledger';
-import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
+import { formatBalance } from '~/entity/ledger';
+import { useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
-import { Amount, Card, EmptyState, List, ListRow, Text, ValueRow } from '~/shared/ui';
+import { Card, EmptyState, List, Text, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
+import { StatementRow } from './StatementRow';
 
 function StatementSummary({ statement, customerName }: StatementListProps) {
   const t = useTranslation(documentMessages);
@@ -23,30 +24,6 @@ function StatementSummary({ statement, customerName }: StatementListProps) {
         color={closingPaise > 0 ? 'danger' : 'primary'}
       />
     </Card>
-  );
-}
-
-function StatementRow({ item }: { item: TimelineItem }) {
-  const t = useTranslation(messages);
-  const language = useLanguage();
-  const { formatDate } = useFormatter();
-  const { entry, changePaise, balancePaise } = item;
-  return (
-    <ListRow
-      title={formatTimelineTitle(item, language)}
-      subtitle={formatDate(entry.date)}
-      value={
-        <Amount
-          isSigned
-          paise={changePaise}
-          variant="bodyStrong"
-          color={changePaise < 0 ? 'primary' : 'foreground'}
-        />
-      }
-      valueCaption={t(balancePaise < 0 ? 'advance' : 'balance', {
-        amount: formatMoney(Math.abs(balancePaise)),
-      })}
-    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { formatBatchLabel } from '~/entity/product';
 import { reportMessages, type BatchStockRow, type ProductStockRow } from '~/entity/report';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
+import { joinDetails } from '~/shared/lib';
 import { List, Sheet } from '~/shared/ui';
 
 import { QuantityGrid } from '../QuantityGrid';
@@ -17,13 +18,11 @@ export function BatchSheet({ row: { product, batches }, onClose }: BatchSheetPro
   const formatter = useFormatter();
 
   function formatSubtitle({ batch, valuePaise }: BatchStockRow): string {
-    return [
+    return joinDetails([
       formatter.formatUnit(product.unit),
       batch.expiryDate && `${t('expiryDate')} ${formatter.formatDate(batch.expiryDate)}`,
       valuePaise === null && t('noCost'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   return (

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 
 import { findMember, getMemberName } from '~/entity/member';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
+import { joinDetails } from '~/shared/lib';
 import { isImmutableRecord, useShopStore, type UnsentRecord } from '~/shared/storage';
 import { canPushRecord } from '~/shared/sync';
 import { IconTile, ListRow, Text } from '~/shared/ui';
 
+import { getRecordLabel } from '../../api/getRecordLabel';
 import { messages } from '../../locales';
-import { getRecordLabel, getRecordPath } from '../../model/describeRecord';
+import { getRecordPath } from '../../model/getRecordPath';
 
 export function UnsentRecordRow({ record, rejectionCode }: UnsentRecord) {
   const t = useTranslation(messages);
@@ -32,7 +34,7 @@ export function UnsentRecordRow({ record, rejectionCode }: UnsentRecord) {
           <IconTile icon="time-outline" tone="info" />
         )
       }
-      title={[t(record.type), getRecordLabel(store, record)].filter(Boolean).join(' · ')}
+      title={joinDetails([t(record.type), getRecordLabel(store, record)])}
       subtitle={
         <Text variant="caption" color={rejectionCode ? 'danger' : 'secondary'}>
           {getCaption()}

@@ -2,7 +2,7 @@ import { useTranslation } from '~/shared/i18n';
 import { Button } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorProps } from '../editorProps';
+import type { EditorProps } from '../../model/EditorProps';
 
 export function AddProductButton({ onOpenSheet }: Pick<EditorProps, 'onOpenSheet'>) {
   const t = useTranslation(messages);

@@ -9,7 +9,7 @@ import {
 } from '~/entity/product';
 import type { ProductRecord } from '~/shared/api';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
-import { formatMoney } from '~/shared/lib';
+import { formatMoney, joinDetails } from '~/shared/lib';
 import { OptionRow, Sheet } from '~/shared/ui';
 
 import { messages } from '../../locales';
@@ -31,14 +31,12 @@ export function BatchSheet({ product, batchId, onSelect, onClose }: BatchSheetPr
   const batches = useInventory().productsById.get(product.id)?.batches ?? [];
 
   function describeBatch({ batch, stockMilli, expiryState }: BatchStock): string {
-    return [
+    return joinDetails([
       expiryState !== 'valid' && translateStatus(expiryState),
       formatQuantityWithUnit(stockMilli, product.unit),
       batch.expiryDate && translateBill('expiryDate', { date: formatDate(batch.expiryDate) }),
       batch.mrpPaise !== null && t('mrp', { amount: formatMoney(batch.mrpPaise) }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   return (

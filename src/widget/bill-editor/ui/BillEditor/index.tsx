@@ -6,13 +6,14 @@ import { useTranslation } from '~/shared/i18n';
 import { Button, confirm, Screen } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { OpenedEditor } from '../../model/openEditor';
+import type { SheetName } from '../../model/editorSheets';
+import type { OpenedEditor } from '../../api/openEditor';
 import { BillOptions } from '../BillOptions';
 import { BillTypeSelector } from '../BillTypeSelector';
 import { CustomerCard } from '../CustomerCard';
+import { DraftNotices } from '../DraftNotices';
 import { EditorFooter } from '../EditorFooter';
-import { BillIssueNotices, DraftNotices } from '../EditorNotices';
-import type { SheetName } from '../editorProps';
+import { BillIssueNotices } from '../BillIssueNotices';
 import { EditorSheets } from '../EditorSheets';
 import { LineList } from '../LineList';
 import { ProductSuggestions } from '../ProductSuggestions';

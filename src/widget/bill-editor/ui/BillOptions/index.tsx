@@ -7,7 +7,7 @@ import { formatMoney } from '~/shared/lib';
 import { Chip, DatePicker, useToday } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorProps } from '../editorProps';
+import type { EditorProps } from '../../model/EditorProps';
 import { useEditorState } from '../useEditorState';
 
 /** The fields that most bills leave alone: discount, date, and the buyer's name and address. */

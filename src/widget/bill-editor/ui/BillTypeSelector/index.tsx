@@ -5,7 +5,7 @@ import { useTranslation } from '~/shared/i18n';
 import { Notice, SegmentedControl } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { DraftEditor } from '../../model/DraftEditor';
+import type { DraftEditor } from '../../api/DraftEditor';
 import { useEditorState } from '../useEditorState';
 
 const BILL_TYPES = ['GST', 'NON_GST'] as const;

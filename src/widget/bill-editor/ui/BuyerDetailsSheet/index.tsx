@@ -17,7 +17,7 @@ import {
 } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorSheetProps } from '../editorProps';
+import type { EditorSheetProps } from '../../model/EditorProps';
 
 const buyerSchema = z.object({
   name: createTextSchema(),

@@ -6,7 +6,7 @@ import { commonMessages, useLanguage, useTranslation } from '~/shared/i18n';
 import { Card, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorProps } from '../editorProps';
+import type { EditorProps } from '../../model/EditorProps';
 import { useEditorState } from '../useEditorState';
 
 export function CustomerCard({ editor, onOpenSheet }: EditorProps) {

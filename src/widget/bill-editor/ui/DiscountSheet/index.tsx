@@ -14,7 +14,7 @@ import {
 } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorSheetProps } from '../editorProps';
+import type { EditorSheetProps } from '../../model/EditorProps';
 
 export function DiscountSheet({ editor, onClose }: EditorSheetProps) {
   const t = useTranslation(messages);

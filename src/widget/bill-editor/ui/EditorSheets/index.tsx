@@ -1,9 +1,10 @@
 import { setCustomer } from '~/entity/bill-draft/core';
 import { CustomerPickerSheet } from '~/entity/customer';
 
+import type { SheetName } from '../../model/editorSheets';
 import { BuyerDetailsSheet } from '../BuyerDetailsSheet';
 import { DiscountSheet } from '../DiscountSheet';
-import type { EditorSheetProps, SheetName } from '../editorProps';
+import type { EditorSheetProps } from '../../model/EditorProps';
 import { PaymentSheet } from '../PaymentSheet';
 import { ProductPickerSheet } from '../ProductPickerSheet';
 

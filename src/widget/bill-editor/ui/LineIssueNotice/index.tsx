@@ -10,7 +10,7 @@ import { Notice } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { describeLineIssue } from '../../model/describeIssue';
-import type { DraftEditor } from '../../model/DraftEditor';
+import type { DraftEditor } from '../../api/DraftEditor';
 import { useEditorState } from '../useEditorState';
 
 interface LineIssueNoticeProps {

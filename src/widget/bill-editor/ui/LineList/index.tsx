@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { AddProductButton } from '../AddProductButton';
-import type { EditorProps } from '../editorProps';
+import type { EditorProps } from '../../model/EditorProps';
 import { LineRow } from '../LineRow';
 import { useEditorState } from '../useEditorState';
 

@@ -6,7 +6,7 @@ import { useTranslation } from '~/shared/i18n';
 import { IconButton, Stepper } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { DraftEditor } from '../../model/DraftEditor';
+import type { DraftEditor } from '../../api/DraftEditor';
 import { selectLine } from '../../model/selectLine';
 import { BatchSheet } from '../BatchSheet';
 import { LineHeader } from '../LineHeader';

@@ -6,7 +6,7 @@ import { formatMoney } from '~/shared/lib';
 import { Chip, Icon, Pressable, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorProps } from '../editorProps';
+import type { EditorProps } from '../../model/EditorProps';
 import { useEditorState } from '../useEditorState';
 
 /** A walk-in cannot owe anything, so "Part" and "Udhar" first ask for the customer. */

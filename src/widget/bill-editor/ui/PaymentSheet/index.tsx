@@ -16,7 +16,7 @@ import {
 
 import { messages } from '../../locales';
 import { createPaymentSchema } from '../../model/paymentSchema';
-import type { EditorSheetProps } from '../editorProps';
+import type { EditorSheetProps } from '../../model/EditorProps';
 
 export function PaymentSheet({ editor, onClose }: EditorSheetProps) {
   const t = useTranslation(messages);

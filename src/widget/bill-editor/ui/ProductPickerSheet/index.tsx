@@ -8,7 +8,7 @@ import { useShopValue } from '~/shared/storage';
 import { Button, List, NoResults, SearchField, Sheet } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import type { EditorSheetProps } from '../editorProps';
+import type { EditorSheetProps } from '../../model/EditorProps';
 import { useAddProduct } from '../useAddProduct';
 
 export function ProductPickerSheet({ editor, onClose }: EditorSheetProps) {

@@ -8,7 +8,7 @@ import { SectionHeader } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { AddProductButton } from '../AddProductButton';
-import type { EditorProps } from '../editorProps';
+import type { EditorProps } from '../../model/EditorProps';
 import { NoProducts } from '../NoProducts';
 import { useAddProduct } from '../useAddProduct';
 

@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
 import { PaymentModeControl, saveRefund, type RefundSource } from '~/entity/ledger';
+import { zPaymentMode } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { formatAmountInput, formatMoney } from '~/shared/lib';
 import { useShopStore } from '~/shared/storage';
@@ -34,7 +35,7 @@ export function RefundFormSheet({ source, refundablePaise, onClose }: RefundForm
       (paise) => paise <= refundablePaise,
       t('refundTooLarge', { amount })
     ),
-    mode: z.enum(['cash', 'upi']),
+    mode: zPaymentMode,
   });
   const form = useZodForm(schema, {
     amountPaise: formatAmountInput(refundablePaise),

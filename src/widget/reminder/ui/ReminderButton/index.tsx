@@ -4,7 +4,7 @@ import { useShopStore } from '~/shared/storage';
 import { ActionTile, IconButton } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import { useSendReminder } from '../useReminders';
+import { useSendReminder } from '../useSendReminder';
 
 interface ReminderButtonProps {
   customerId: string;

@@ -3,7 +3,7 @@ import { useFormatter, useTranslation } from '~/shared/i18n';
 import { Text, useToday } from '~/shared/ui';
 
 import { messages } from '../../locales';
-import { useReminderDates } from '../useReminders';
+import { useReminderDates } from '../useReminderDates';
 
 /** Says when the customer was last reminded, or why no reminder can be sent. */
 export function ReminderStatus({ customer }: { customer: CustomerRecord }) {

@@ -6,7 +6,7 @@ import { useServices } from '~/shared/services';
 import { useShopStore } from '~/shared/storage';
 import { useSingleFlight, useToast } from '~/shared/ui';
 
-import { writeWorkbookFile } from '../../api/writeReportFiles';
+import { writeWorkbookFile } from '../../api/writeWorkbookFile';
 import { messages } from '../../locales';
 import { createReportDocument, isTooLongForPdf } from '../../model/createReportDocument';
 import { createReportWorksheets } from '../../model/createReportWorksheets';

@@ -31,7 +31,7 @@ function Figure({ label, paise, href, isPrimary = false }: FigureProps) {
   );
 }
 
-export function SummaryCard() {
+export function TodayCard() {
   const t = useTranslation(messages);
   const store = useShopStore();
   const totals = getDailyTotals(store, useToday());

@@ -1,25 +1,7 @@
 import { createFileName } from '~/shared/document/core';
 import type { FileService, LocalFile } from '~/shared/services/core';
-import {
-  CSV_MIME_TYPE,
-  writeCsv,
-  writeXlsx,
-  XLSX_MIME_TYPE,
-  type Worksheet,
-} from '~/shared/spreadsheet';
-
-const DIRECTORY_NAME = 'reports';
-
-export async function writeWorkbookFile(
-  files: FileService,
-  fileName: string,
-  worksheets: readonly Worksheet[]
-): Promise<LocalFile> {
-  const name = createFileName(fileName, 'xlsx');
-  const uri = files.getFileUri(await files.createTemporaryDirectory(DIRECTORY_NAME), name);
-  await files.writeFile(uri, writeXlsx(worksheets));
-  return { uri, name, mimeType: XLSX_MIME_TYPE };
-}
+import { CSV_MIME_TYPE, writeCsv, type Worksheet } from '~/shared/spreadsheet';
+import { REPORT_DIRECTORY_NAME } from './writeWorkbookFile';
 
 /** Writes a file for each of `worksheets`, named `{prefix}_{worksheet name}.csv`. */
 export async function writeCsvFiles(
@@ -27,7 +9,7 @@ export async function writeCsvFiles(
   prefix: string,
   worksheets: readonly Worksheet[]
 ): Promise<LocalFile[]> {
-  const directoryUri = await files.createTemporaryDirectory(DIRECTORY_NAME);
+  const directoryUri = await files.createTemporaryDirectory(REPORT_DIRECTORY_NAME);
   const csvFiles: LocalFile[] = [];
   for (const worksheet of worksheets) {
     const name = createFileName(`${prefix} ${worksheet.name}`, 'csv');

@@ -1,0 +1,1 @@
+export const LICENCE_FIELDS = ['seedLicence', 'fertilizerLicence', 'pesticideLicence'] as const;
