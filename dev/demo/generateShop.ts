@@ -19,7 +19,7 @@ const BUSINESS_DAY_MILLISECONDS = 10 * 60 * 60 * 1000;
 /** The share of `paymentCount` that is paid with a bill; the rest is collected later. */
 const PAID_NOW_SHARE = 0.6;
 
-export type Author = Pick<Session, 'memberId' | 'deviceLetter'>;
+type Author = Pick<Session, 'memberId' | 'deviceLetter'>;
 
 export interface ShopSize {
   billCount: number;
@@ -30,7 +30,7 @@ export interface ShopSize {
   dayCount: number;
 }
 
-export interface GenerateShopOptions extends ShopSize {
+interface GenerateShopOptions extends ShopSize {
   seed: number;
   endDate?: CalendarDate;
   /** Records of an existing shop. They are yielded again, as the first records. */

@@ -12,7 +12,7 @@ export const DEFAULT_OPTIONS: PrintOptions = {
   signatureDataUri: null,
 };
 
-export const shop = buildShop({
+const shop = buildShop({
   name: SHOP_NAME,
   address: 'मार्केट यार्ड, शिरूर, जि. पुणे 412210',
   seedLicence: 'LASD2201457',
@@ -23,7 +23,7 @@ export const shop = buildShop({
   isRoundOffEnabled: true,
 });
 
-export const customer = buildCustomer({ name: 'रमेश पाटील', village: 'न्हावरे' });
+const customer = buildCustomer({ name: 'रमेश पाटील', village: 'न्हावरे' });
 
 const SAMPLE_PRODUCTS = [
   {

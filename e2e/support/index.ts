@@ -1,8 +1,6 @@
 export { expect } from '@playwright/test';
 
 export { createPhoneNumber } from '../../dev/api/createPhoneNumber';
-export type { ShopClient } from '../../dev/api/ShopClient';
-export type { AppDriver } from './AppDriver';
 export type { ScreenState } from './listScreenStates';
 export { test } from './fixtures';
 export { SignInDriver } from './SignInDriver';

@@ -1,14 +1,11 @@
 export { billNumberProjection } from './api/billNumberProjection';
 export { findBillsBySequence } from './api/findBillsBySequence';
-export { type BillReference } from './model/billNumberIndex';
 export { canIssueGstBill } from './model/canIssueGstBill';
 export {
   computeBillTotals,
   sumGross,
   type BillTotals,
-  type BillTotalsInput,
   type LineTotals,
-  type PricedLine,
 } from './model/computeBillTotals';
 export { computeUnitTotals } from './model/computeUnitTotals';
 export {

@@ -7,9 +7,7 @@ export {
   IMPORT_FIELDS,
   listIgnoredHeaders,
   listMissingFields,
-  REQUIRED_FIELDS,
   type ColumnMapping,
-  type ImportField,
   type ImportKind,
   type ImportTable,
 } from './model/findTable';

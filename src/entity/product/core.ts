@@ -28,26 +28,11 @@ export {
   type BatchFields,
   type StockReceipt,
 } from './model/createReceiptRecords';
-export { getExpiryState, type ExpiryState } from './model/expiry';
+export { getExpiryState } from './model/expiry';
 export { formatBatchLabel, formatPriceLabel } from './model/formatProduct';
-export { listStockChanges, type StockChange } from './model/listStockChanges';
 export { createProductSchema } from './model/createProductSchema';
-export {
-  batchSchema,
-  createBatchInput,
-  receiptSchema,
-  type ExpiryInput,
-} from './model/batchSchemas';
+export { batchSchema, createBatchInput, receiptSchema } from './model/batchSchemas';
 export { parseHsn } from './model/parseHsn';
-export {
-  STOCK_STATUSES,
-  type BatchStock,
-  type ProductStock,
-  type StockStatus,
-} from './model/ProductStock';
-export {
-  ADJUSTMENT_REASONS,
-  computeAdjustedStock,
-  type StockAdjustment,
-} from './model/stockAdjustment';
+export { STOCK_STATUSES, type BatchStock, type ProductStock } from './model/ProductStock';
+export { ADJUSTMENT_REASONS, computeAdjustedStock } from './model/stockAdjustment';
 export { saleCountTable, stockTable } from './model/stockTables';

@@ -10,7 +10,6 @@ export { readProductSales } from './api/readProductSales';
 export { readPurchaseHistory, type PurchaseHistory } from './api/readPurchaseHistory';
 export {
   readPurchaseSummary,
-  type CategoryPurchases,
   type CustomerPurchases,
   type PurchaseSummary,
 } from './api/readPurchaseSummary';
@@ -18,18 +17,16 @@ export { readSaleDocuments } from './api/readSaleDocuments';
 export { readSalesReport } from './api/readSalesReport';
 export { readStockRegister } from './api/readStockRegister';
 export { reportMessages } from './locales';
-export { getNetSalesPaise, getReceivedPaise, type DailyTotals } from './model/dailyTotals';
+export { getNetSalesPaise, getReceivedPaise } from './model/dailyTotals';
 export type { CounterTotals } from './model/daySummary';
 export {
   AGE_BANDS,
-  computeCustomerDues,
   filterDues,
   getAgeBand,
   listVillageDues,
   type AgeBand,
   type CustomerDues,
   type DuesFilter,
-  type DuesSortOrder,
   type VillageDues,
 } from './model/dues';
 export { formatPeriod } from './model/formatPeriod';
@@ -42,7 +39,6 @@ export {
   getPreviousPeriod,
   listPeriods,
   type Period,
-  type PeriodKind,
 } from './model/period';
 export { getMarginPercent, sumMargins, type ProductSales } from './model/productSales';
 export {

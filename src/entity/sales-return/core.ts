@@ -1,13 +1,7 @@
 export { getRefundableAmount } from './api/getRefundableAmount';
 export { overReturnProjection } from './api/overReturnProjection';
 export { listOverReturnedBills } from './api/listOverReturnedBills';
-export { type OverReturnedBill } from './model/overReturnTable';
 export { saveSalesReturn } from './api/saveSalesReturn';
 export { deriveRefundId } from './model/deriveRefundId';
 export { hasReturnableLines } from './model/hasReturnableLines';
-export {
-  isOverReturned,
-  listRemainingQuantities,
-  prorateReturn,
-  type ReturnTotals,
-} from './model/prorateReturn';
+export { listRemainingQuantities, prorateReturn, type ReturnTotals } from './model/prorateReturn';

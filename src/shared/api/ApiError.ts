@@ -3,7 +3,7 @@ import type { ErrorCode, RecordRejection } from './generated/types.gen';
 export type ApiErrorCode =
   ErrorCode | 'records_rejected' | 'network_unreachable' | 'timeout' | 'invalid_response';
 
-export interface ApiErrorDetails {
+interface ApiErrorDetails {
   status?: number;
   remainingAttempts?: number | null;
   retryAfterSeconds?: number | null;

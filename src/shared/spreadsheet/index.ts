@@ -7,6 +7,5 @@ export {
   MAX_FILE_BYTES,
   MAX_ROW_COUNT,
   SpreadsheetError,
-  type SpreadsheetErrorCode,
 } from './model/SpreadsheetError';
 export type { TextRow, TextSheet } from './model/TextSheet';

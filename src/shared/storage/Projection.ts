@@ -3,7 +3,7 @@ import type { HistoryChange } from './history';
 import type { MutableRecord } from './records';
 import type { Transaction } from './Transaction';
 
-export interface RecordChange extends HistoryChange {
+interface RecordChange extends HistoryChange {
   updatedRecords: MutableRecord[];
 }
 

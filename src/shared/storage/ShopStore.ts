@@ -18,7 +18,7 @@ import { getShopState, updateShopState, type ShopState } from './shopState';
 import type { ReadonlyTable } from './Table';
 import { Transaction } from './Transaction';
 
-export type StoreEvent = 'saved' | 'pulled' | 'outboxChanged';
+type StoreEvent = 'saved' | 'pulled' | 'outboxChanged';
 
 /** One shop's records on this device, and the only writer of them. See `openShopStore`. */
 export class ShopStore implements DatabaseReader {

@@ -1,4 +1,4 @@
-export { catalogueTables, type Catalogue } from './catalogue';
+export { catalogueTables } from './catalogue';
 export { clearShopData } from './clearShopData';
 export {
   defineIndex,
@@ -6,12 +6,11 @@ export {
   readList,
   type DatabaseReader,
   type IndexDefinition,
-  type TableDefinition,
 } from './definitions';
 export type { RecordEffect } from './history';
 export { openShopStore, type ShopStoreOptions } from './openShopStore';
 export type { SyncState, UnsentRecord } from './Outbox';
-export type { Projection, RecordChange, ServerSums } from './Projection';
+export type { Projection, ServerSums } from './Projection';
 export {
   listHistoryDates,
   readHistoryDay,
@@ -24,13 +23,11 @@ export {
   filterRecordsByType,
   findRevokedIds,
   getRecordKey,
-  getTargetDate,
   isImmutableRecord,
   isMutableRecord,
   isNumberedRecord,
   type ImmutableRecord,
   type MutableRecord,
-  type NumberedRecord,
   type RecordInput,
   type RecordOfType,
 } from './records';

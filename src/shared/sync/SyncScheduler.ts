@@ -26,7 +26,7 @@ export interface SyncStatus {
   clockOffsetMilliseconds: number;
 }
 
-export interface SyncSchedulerOptions {
+interface SyncSchedulerOptions {
   store: ShopStore;
   client: ApiClient;
   services: Pick<Services, 'server' | 'connectivity' | 'appState' | 'crashReporter'>;

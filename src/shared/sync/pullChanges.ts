@@ -9,7 +9,7 @@ const RECORDS_PER_CHECKPOINT = 5000;
 
 export type PageListener = (page: PullResponse) => void | Promise<void>;
 
-export type PullOutcome = { isComplete: true } | { isComplete: false; newSyncEpoch: string };
+type PullOutcome = { isComplete: true } | { isComplete: false; newSyncEpoch: string };
 
 /** Pulls up to the last page, or stops at the first page that has another sync epoch. */
 export async function pullChanges(

@@ -22,7 +22,7 @@ import {
 } from './credentials';
 import { loadInstallation } from './installation';
 
-export type AuthServices = Pick<
+type AuthServices = Pick<
   Services,
   | 'keyValueStore'
   | 'secureStore'

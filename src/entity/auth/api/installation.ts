@@ -7,7 +7,7 @@ import { STORAGE_KEY_PREFIX } from '~/shared/storage/core';
 // a reinstall must get a new device letter.
 const INSTALLATION_KEY = `${STORAGE_KEY_PREFIX}installation`;
 
-export interface Installation {
+interface Installation {
   installationId: string;
   knownDevices: KnownDevice[];
 }

@@ -5,17 +5,14 @@ import { distributeDiscount } from './distributeDiscount';
 
 type TaxedField = 'discountPaise' | 'taxablePaise' | 'cgstPaise' | 'sgstPaise' | 'igstPaise';
 
-export type PricedLine = Pick<
-  BillLine,
-  'quantityMilli' | 'ratePaise' | 'gstRate' | 'isTaxInclusive'
-> & {
+type PricedLine = Pick<BillLine, 'quantityMilli' | 'ratePaise' | 'gstRate' | 'isTaxInclusive'> & {
   /** Per unit, tax included. */
   mrpPaise?: number | null;
 };
 
 export type LineTotals = Pick<BillLine, TaxedField | 'amountPaise'>;
 
-export interface BillTotalsInput {
+interface BillTotalsInput {
   billType: BillType;
   isInterState: boolean;
   /** At most the sum of quantity times rate. */

@@ -29,7 +29,7 @@ type WarningCode =
   | 'assumedGstRate'
   | 'differentPrice';
 
-export type ProblemCode = (typeof ERROR_CODES)[number] | WarningCode;
+type ProblemCode = (typeof ERROR_CODES)[number] | WarningCode;
 
 export interface Problem {
   code: ProblemCode;

@@ -7,7 +7,7 @@ export function normalizeWord(text: string): string {
   return normalizeDigits(text).normalize('NFC').toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
 
-export interface WordMatch<Key> {
+interface WordMatch<Key> {
   key: Key;
   /** The word's index in the list of `key`. */
   rank: number;

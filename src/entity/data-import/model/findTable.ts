@@ -30,7 +30,7 @@ export const IMPORT_FIELDS = {
   products: Object.keys(PRODUCT_HEADERS) as ImportField[],
   customers: Object.keys(CUSTOMER_HEADERS) as ImportField[],
 };
-export const REQUIRED_FIELDS: Record<ImportKind, ImportField[]> = {
+const REQUIRED_FIELDS: Record<ImportKind, ImportField[]> = {
   products: ['name', 'price'],
   customers: ['name'],
 };

@@ -8,7 +8,7 @@ import { layOutSaleDocument } from './layOutSaleDocument';
 import type { PrintOptions } from './PrintOptions';
 import type { PrintedBill } from './PrintedSale';
 
-export interface CreditNote {
+interface CreditNote {
   salesReturn: Pick<
     SalesReturnRecord,
     'number' | 'date' | 'lines' | 'roundOffPaise' | 'totalPaise'

@@ -1,7 +1,7 @@
 import { html, type Html } from '~/shared/document/core';
 import { formatMoney } from '~/shared/lib';
 
-export type AmountEmphasis = 'plain' | 'secondary' | 'grand-total' | 'due';
+type AmountEmphasis = 'plain' | 'secondary' | 'grand-total' | 'due';
 
 export function renderAmountRow(
   label: string,

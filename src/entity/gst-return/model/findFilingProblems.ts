@@ -4,7 +4,7 @@ import { groupItems, parseGstin } from '~/shared/lib';
 import { listSeries } from './listSeries';
 import type { GstLine } from './gstLines';
 
-export type FilingProblemKind =
+type FilingProblemKind =
   'missingHsn' | 'invalidBuyerGstin' | 'differentSellerGstin' | 'duplicateNumber' | 'numberGap';
 
 export interface FilingProblem {

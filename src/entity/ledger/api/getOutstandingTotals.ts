@@ -2,7 +2,7 @@ import type { ShopStore } from '~/shared/storage/core';
 
 import { balanceTable } from '../model/ledgerTables';
 
-export interface OutstandingTotals {
+interface OutstandingTotals {
   duePaise: number;
   dueCustomerCount: number;
   advancePaise: number;

@@ -17,7 +17,7 @@ export type LedgerEntry =
   | Fields<'billCancellation', 'billId' | 'billDate' | 'reason'>
   | Fields<'paymentVoid', 'paymentId' | 'paymentDate' | 'reason'>;
 
-export type LedgerRecord = Exclude<ImmutableRecord, { type: 'stockMovement' }>;
+type LedgerRecord = Exclude<ImmutableRecord, { type: 'stockMovement' }>;
 
 export function isLedgerRecord(record: ImmutableRecord): record is LedgerRecord {
   return record.type !== 'stockMovement';

@@ -1,6 +1,6 @@
 import type { ImmutableRecord, RecordOfType } from '~/shared/storage/core';
 
-export interface StockChange {
+interface StockChange {
   productId: string;
   batchId: string;
   /** Negative when stock leaves the shop. */

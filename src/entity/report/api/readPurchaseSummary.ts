@@ -14,7 +14,7 @@ export interface CustomerPurchases {
   amountPaise: number;
 }
 
-export interface CategoryPurchases {
+interface CategoryPurchases {
   category: CategoryRecord;
   amountPaise: number;
 }

@@ -2,7 +2,7 @@ import type { BatchRecord, ProductRecord } from '~/shared/api';
 import { groupItems } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
-export interface ProductBatches {
+interface ProductBatches {
   product: ProductRecord;
   batches: BatchRecord[];
 }

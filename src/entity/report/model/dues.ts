@@ -5,7 +5,7 @@ import { countDaysBetween, groupItems, sumItems, type CalendarDate } from '~/sha
 export const AGE_BANDS = ['upTo30', 'upTo90', 'upTo180', 'over180'] as const;
 
 export type AgeBand = (typeof AGE_BANDS)[number];
-export type DuesSortOrder = 'amount' | 'age';
+type DuesSortOrder = 'amount' | 'age';
 
 export interface CustomerDues {
   customer: CustomerRecord;

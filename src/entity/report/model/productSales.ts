@@ -17,7 +17,7 @@ export interface ProductSales {
   marginPaise: number | null;
 }
 
-export interface BatchSales extends BatchSums {
+interface BatchSales extends BatchSums {
   batch: BatchRecord;
 }
 

@@ -7,7 +7,7 @@ import { deriveRefundId } from '../model/deriveRefundId';
 import { prorateReturn } from '../model/prorateReturn';
 import { getRefundableAmount } from './getRefundableAmount';
 
-export interface ReturnRequest {
+interface ReturnRequest {
   billKey: BillKey;
   /** Indexed like the bill's lines. */
   quantitiesMilli: readonly number[];

@@ -1,6 +1,6 @@
 import { html, type Html, type HtmlValue } from './html';
 
-export interface Letterhead {
+interface Letterhead {
   shopName: string;
   /** Lines under the shop's name. Empty ones are omitted. */
   shopDetails?: readonly HtmlValue[];

@@ -5,7 +5,7 @@ export interface LocalFile {
   mimeType: string;
 }
 
-export interface PickedFile extends LocalFile {
+interface PickedFile extends LocalFile {
   sizeBytes: number;
 }
 

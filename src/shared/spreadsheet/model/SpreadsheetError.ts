@@ -1,7 +1,7 @@
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_ROW_COUNT = 20_000;
 
-export type SpreadsheetErrorCode =
+type SpreadsheetErrorCode =
   | 'fileTooLarge'
   | 'expandsTooMuch'
   | 'tooManyRows'

@@ -12,7 +12,7 @@ export interface MovementItem extends BatchMovement {
   balanceMilli: number;
 }
 
-export interface MovementHistory {
+interface MovementHistory {
   /** Newest first. */
   items: MovementItem[];
   hasEarlierItems: boolean;

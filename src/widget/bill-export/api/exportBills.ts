@@ -11,7 +11,7 @@ import { ArchiveSeries } from './ArchiveSeries';
 /** More bills than this are shared as ZIP archives. */
 export const MAX_SEPARATE_PDF_COUNT = 10;
 
-export interface ExportContext extends Pick<Services, 'files' | 'printer'>, ScanOptions {
+interface ExportContext extends Pick<Services, 'files' | 'printer'>, ScanOptions {
   store: ShopStore;
   fonts: DocumentFonts;
 }

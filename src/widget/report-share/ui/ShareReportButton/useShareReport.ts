@@ -11,7 +11,7 @@ import { messages } from '../../locales';
 import { createReportDocument, isTooLongForPdf } from '../../model/createReportDocument';
 import { createReportWorksheets } from '../../model/createReportWorksheets';
 
-export type ReportFormat = 'pdf' | 'spreadsheet';
+type ReportFormat = 'pdf' | 'spreadsheet';
 export type CreateReport = (language: Language) => Report | Promise<Report>;
 
 export function useShareReport(createReport: CreateReport | undefined) {
