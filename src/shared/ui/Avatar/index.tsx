@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 
 import { Text } from '../Text';
+import { getInitial } from './getInitial';
 
 export function Avatar({ name }: { name: string }) {
-  const [initial = ''] = name.trim();
   return (
     <View
       aria-hidden
       className="h-11 w-11 items-center justify-center rounded-full bg-primary-container">
       <Text variant="subheading" color="primary" allowFontScaling={false}>
-        {initial.toUpperCase()}
+        {getInitial(name)}
       </Text>
     </View>
   );
