@@ -21,7 +21,7 @@ export const messages = defineMessages({
     noBatchNumber: 'बॅच नंबर नाही',
     expiresToday: 'आज शेवटचा दिवस',
     daysLeft: { one: '1 दिवस उरला', other: '{{count}} दिवस उरले' },
-    expiredStock: 'मुदत संपलेला',
+    expiredStock: 'मुदत संपलेला साठा',
     notFoundTitle: 'हा माल सापडला नाही',
     notFoundMessage: 'तो दुसऱ्या फोनवरून हटवला असेल.',
   },

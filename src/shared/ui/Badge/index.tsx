@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { useContainerColor, type Tone } from '../theme/useColors';
+import { useColors, useContainerColor, type Tone } from '../theme/useColors';
 
 interface BadgeProps {
   label: string;
@@ -11,7 +11,10 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'primary', icon }: BadgeProps) {
-  const backgroundColor = useContainerColor(tone);
+  const containerColor = useContainerColor(tone);
+  const colors = useColors();
+  // The secondary container colour equals the colour of a card.
+  const backgroundColor = tone === 'secondary' ? colors.border : containerColor;
   // The outer row keeps the badge at its content width inside a column.
   return (
     <View className="max-w-full flex-row">

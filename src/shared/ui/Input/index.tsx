@@ -19,6 +19,8 @@ export function Input({ variant = 'body', style, ...props }: InputProps) {
     <TextInput
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
+      selectionColor={colors.accent}
+      selectionHandleColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       autoCorrect={false}
       {...props}

@@ -15,6 +15,8 @@ interface OptionRowProps {
   label: string;
   description?: string;
   leading?: ReactNode;
+  /** Rendered after `label`. */
+  badge?: ReactNode;
   isChecked: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -26,6 +28,7 @@ export function OptionRow({
   label,
   description,
   leading,
+  badge,
   isChecked,
   isDisabled,
   onPress,
@@ -40,11 +43,15 @@ export function OptionRow({
       className="min-h-[52px] flex-row items-center gap-3 border-b border-border py-2">
       {leading}
       <View className="flex-1">
-        <Text
-          variant={isChecked || description ? 'bodyStrong' : 'body'}
-          color={isDisabled ? 'secondary' : 'foreground'}>
-          {label}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text
+            className="shrink"
+            variant={isChecked || description ? 'bodyStrong' : 'body'}
+            color={isDisabled ? 'secondary' : 'foreground'}>
+            {label}
+          </Text>
+          {badge}
+        </View>
         {description ? (
           <Text variant="caption" color="secondary">
             {description}

@@ -17,6 +17,8 @@ interface ProgressBarProps extends Progress {
   accessibilityLabel: string;
   /** Shows a percentage instead of the two counts. */
   isPercentage?: boolean;
+  /** Prefixes the caption with `accessibilityLabel`. */
+  isLabelVisible?: boolean;
 }
 
 export function ProgressBar({
@@ -24,6 +26,7 @@ export function ProgressBar({
   totalCount,
   accessibilityLabel,
   isPercentage = false,
+  isLabelVisible = false,
 }: ProgressBarProps) {
   const t = useTranslation(messages);
   const isIndeterminate = totalCount === 0;
@@ -49,7 +52,7 @@ export function ProgressBar({
         />
       </View>
       <Text variant="caption" color="secondary" className="text-center">
-        {getCaption()}
+        {isLabelVisible ? `${accessibilityLabel}: ${getCaption()}` : getCaption()}
       </Text>
     </View>
   );

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '~/shared/i18n';
-import { formatMoney } from '~/shared/lib';
 import { useShopStore } from '~/shared/storage';
-import { Card, Notice, QrCode, Text } from '~/shared/ui';
+import { Amount, Card, Notice, QrCode, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { createUpiLink } from '../../model/createUpiLink';
@@ -21,11 +20,10 @@ export function UpiQrCard({ amountPaise }: { amountPaise: number }) {
         accessibilityLabel={t('upiQrLabel')}
       />
       <View className="flex-1 gap-1">
-        <Text variant="bodyStrong">
-          {amountPaise > 0
-            ? t('scanToPayAmount', { amount: formatMoney(amountPaise) })
-            : t('scanToPay')}
-        </Text>
+        <View>
+          <Text variant="captionStrong">{t('scanToPay')}</Text>
+          {amountPaise > 0 && <Amount paise={amountPaise} variant="subheading" />}
+        </View>
         <Text variant="caption">{upiId}</Text>
         <Text variant="caption" color="secondary">
           {t('checkReceived')}

@@ -36,7 +36,12 @@ export function PaymentSheet({ customer, account, paymentKey, onClose }: Payment
     <>
       <ReceiptButton customer={customer} paymentKey={paymentKey} />
       {isOwner && (
-        <Button variant="neutral" label={t('voidPayment')} onPress={() => setIsVoiding(true)} />
+        <Button
+          variant="danger"
+          icon="close-circle-outline"
+          label={t('voidPayment')}
+          onPress={() => setIsVoiding(true)}
+        />
       )}
     </>
   );

@@ -25,6 +25,7 @@ export function NextReminder({ customers, dates }: ReminderListProps) {
   return (
     <>
       <ProgressBar
+        isLabelVisible
         accessibilityLabel={t('progress')}
         completedCount={queue.length - remainingCustomers.length}
         totalCount={queue.length}

@@ -1,12 +1,7 @@
 import { View } from 'react-native';
 
 import { billMessages } from '~/entity/bill';
-import {
-  formatBatchLabel,
-  stockStatusMessages,
-  useInventory,
-  type BatchStock,
-} from '~/entity/product';
+import { ExpiryBadge, formatBatchLabel, useInventory, type BatchStock } from '~/entity/product';
 import type { ProductRecord } from '~/shared/api';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney, joinDetails } from '~/shared/lib';
@@ -25,14 +20,12 @@ interface BatchSheetProps {
 export function BatchSheet({ product, batchId, onSelect, onClose }: BatchSheetProps) {
   const t = useTranslation(messages);
   const translateBill = useTranslation(billMessages);
-  const translateStatus = useTranslation(stockStatusMessages);
   const language = useLanguage();
   const { formatDate, formatQuantityWithUnit } = useFormatter();
   const batches = useInventory().productsById.get(product.id)?.batches ?? [];
 
-  function describeBatch({ batch, stockMilli, expiryState }: BatchStock): string {
+  function describeBatch({ batch, stockMilli }: BatchStock): string {
     return joinDetails([
-      expiryState !== 'valid' && translateStatus(expiryState),
       formatQuantityWithUnit(stockMilli, product.unit),
       batch.expiryDate && translateBill('expiryDate', { date: formatDate(batch.expiryDate) }),
       batch.mrpPaise !== null && t('mrp', { amount: formatMoney(batch.mrpPaise) }),
@@ -49,6 +42,7 @@ export function BatchSheet({ product, batchId, onSelect, onClose }: BatchSheetPr
               key={batchStock.batch.id}
               role="radio"
               label={formatBatchLabel(batchStock.batch.batchNumber, language)}
+              badge={<ExpiryBadge expiryDate={batchStock.batch.expiryDate} />}
               description={describeBatch(batchStock)}
               isChecked={batchStock.batch.id === batchId}
               isDisabled={batchStock.expiryState === 'expired'}
