@@ -26,7 +26,7 @@ async function captureScreenshots(): Promise<void> {
   );
   process.exitCode = status ?? 1;
 
-  const imagePaths = readFileSync(manifestPath, 'utf8').split('\n').filter(Boolean);
+  const imagePaths = readFileSync(manifestPath, 'utf8').split('\n').filter(Boolean).sort();
   rmSync(temporaryDirectory, { recursive: true });
   const sheetPaths = await renderContactSheets(imagePaths, options.feature ?? 'all', options.scale);
   for (const sheetPath of sheetPaths) console.log(path.resolve(sheetPath));
