@@ -16,7 +16,7 @@ for (const screen of listScreenStates()) {
     device,
     shops,
   }) => {
-    await screen.reach({ app, page, device, shops });
+    await screen.openState({ app, page, device, shops });
     await waitForStableLayout(page);
 
     // A document preview runs no scripts, so axe cannot enter its frame.

@@ -30,7 +30,11 @@ test('a failed download is shown and shares nothing', async ({ app, page, device
   expect(await device.listCalls('shareFiles')).toEqual([]);
 });
 
-test('the mailed code confirms an address after a wrong try', async ({ app, page, shops }) => {
+test('the mailed code confirms an address after an incorrect attempt', async ({
+  app,
+  page,
+  shops,
+}) => {
   const owner = await shops.createShop();
   const address = createMailAddress();
   await app.openSignedIn(owner, '/settings/backup');

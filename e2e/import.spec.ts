@@ -21,7 +21,7 @@ test('products of a spreadsheet reach the shop after the GST question', async ({
     .toMatchObject(Array(3).fill({ isTaxInclusive: true }));
 });
 
-test('a column with an unknown header can be chosen by hand', async ({
+test('a column with an unknown header can be mapped manually', async ({
   app,
   page,
   device,

@@ -27,7 +27,7 @@ test('acceptance 1: a new number sets up a shop, and Home shows zeros and empty 
   await expect(page.getByRole('heading', { name: 'No bills yet' })).toBeVisible();
 });
 
-test('counts down the remaining tries, then refuses the correct code', async ({ app, page }) => {
+test('counts down the remaining attempts, then refuses the correct code', async ({ app, page }) => {
   const signIn = new SignInDriver(app, createPhoneNumber());
   await app.openSignedOut();
   await signIn.submitPhone();

@@ -44,7 +44,7 @@ test('the demo shop is equal after back up, destroy and restore', async ({ shops
   expect(await downloadBooks(client)).toEqual(expectedBooks);
 });
 
-test('a phone that is ahead of the archive puts its newer bills back', async ({ shops }) => {
+test('a phone that is ahead of the archive uploads its newer bills again', async ({ shops }) => {
   const { owner, client } = await createArchivedDemoShop(shops);
   const store = await openBooks({
     keyValueStore: createMemoryKeyValueStore(),

@@ -61,7 +61,7 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       expect(await owner.find(payment)).toEqual(payment);
     });
 
-    test('one rejected record keeps the whole push from being stored', async () => {
+    test('one rejected record rejects the whole push', async () => {
       const customer = owner.build(buildCustomer());
 
       const codes = await owner.push(customer, { ...owner.build(buildCustomer()), name: '' });
@@ -99,7 +99,7 @@ for (const [backendName, createBackend] of Object.entries(backendFactories)) {
       expect((await owner.find(futureEdit)).village).toBe('Pabal');
     });
 
-    test('staff cannot push what is for the owner', async () => {
+    test('staff cannot push an owner-only record type', async () => {
       const staff = await signIn(backend, 'staff');
 
       expect(await staff.push(staff.build(buildCategory()))).toEqual(['forbidden_for_role']);

@@ -148,7 +148,7 @@ test('the owner back-dates a UPI payment with its reference', async ({
     .toMatchObject([{ mode: 'upi', upiReference: '402112345678', date: '2026-05-02' }]);
 });
 
-test('a failed save keeps the amount for a second try', async ({ app, page, device, shops }) => {
+test('a failed save keeps the amount for a retry', async ({ app, page, device, shops }) => {
   const { owner, customerPath } = await createShopWithDues(shops);
   await app.openSignedIn(owner, customerPath);
   await enterPayment(page, '100');

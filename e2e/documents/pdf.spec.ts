@@ -33,7 +33,7 @@ for (const paper of PAPERS) {
       expect(readPageTexts(pdf)).toHaveLength(1);
     });
 
-    test('the bill has what an inspector reads', async ({ page }) => {
+    test('the bill prints the mandatory fields', async ({ page }) => {
       expectTexts(readPageTexts(await printToPdf(page, printable)).join(), [
         ...[
           'Invoice-cum-Bill of Supply',

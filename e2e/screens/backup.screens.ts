@@ -10,14 +10,14 @@ const WEEK_MILLISECONDS = 7 * 24 * 60 * 60 * 1000;
 export const screens: ScreenState[] = [
   {
     name: 'first-use',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), PATH);
       await expect(page.getByText(app.getTranslator(messages)('noBackupTitle'))).toBeVisible();
     },
   },
   {
     name: 'with-address',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const owner = await shops.createShop();
       await owner.http.post('/dev/backup');
       await confirmMailAddress(owner);
@@ -27,7 +27,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'stale',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       const owner = await shops.createShop();
       await owner.http.post('/dev/backup');
       await device.setState({ clockOffsetMs: WEEK_MILLISECONDS });
@@ -37,7 +37,7 @@ export const screens: ScreenState[] = [
   },
   ...(['invalid-address', 'code'] as const).map((name): ScreenState => ({
     name,
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const t = app.getTranslator(messages);
       await app.openSignedIn(await shops.createShop(), PATH);
       await page.getByRole('button', { name: t('addAddress') }).click();
@@ -48,7 +48,7 @@ export const screens: ScreenState[] = [
   })),
   {
     name: 'offline',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       await device.setState({ isOnline: false });
       await app.openSignedIn(await shops.createShop(), PATH);
       await expect(page.getByText(app.getTranslator(authMessages)('offlineMessage'))).toBeVisible();

@@ -13,14 +13,12 @@ import {
   buildShop,
   buildStockMovement,
 } from '../../dev/factories';
-import { expect, type ScreenState } from '../support';
-
-type Context = Parameters<ScreenState['reach']>[0];
+import { expect, type ScreenContext, type ScreenState } from '../support';
 
 const FERTILIZER_NAME = 'NPK 19:19:19, 1 kg';
 
 /** Creates a shop with three products and one part-paid bill. */
-async function createCounter({ shops, device }: Context) {
+async function createBillingShop({ shops, device }: ScreenContext) {
   await device.setTime('2027-01-11T11:42+05:30');
   const { owner, category, product, batch } = await shops.createStockedShop();
   const shop = buildShop({
@@ -86,10 +84,10 @@ async function createCounter({ shops, device }: Context) {
   return { owner, shop, customer, bill, lines };
 }
 
-async function openFilledBill(context: Context) {
+async function openFilledBill(context: ScreenContext) {
   const { app, page } = context;
   const t = app.getTranslator(messages);
-  const { owner, customer } = await createCounter(context);
+  const { owner, customer } = await createBillingShop(context);
   await app.openSignedIn(owner, `/bills/new?customerId=${customer.id}`);
   await page.getByRole('button', { name: FERTILIZER_NAME }).click();
   await expect(page.getByRole('button', { name: t('saveBill') })).toBeVisible();
@@ -99,7 +97,7 @@ async function openFilledBill(context: Context) {
 export const screens: ScreenState[] = [
   {
     name: 'no-products',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop({ gstin: null }), '/bills/new');
       await page
         .getByRole('radio', { name: app.getTranslator(billMessages)('GST'), exact: true })
@@ -109,14 +107,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'empty',
-    async reach(context) {
-      await context.app.openSignedIn((await createCounter(context)).owner, '/bills/new');
+    async openState(context) {
+      await context.app.openSignedIn((await createBillingShop(context)).owner, '/bills/new');
       await expect(context.page.getByText(FERTILIZER_NAME)).toBeVisible();
     },
   },
   {
     name: 'product-picker',
-    async reach(context) {
+    async openState(context) {
       const t = await openFilledBill(context);
       await context.page.getByRole('button', { name: t('addProduct') }).click();
       await expect(context.page.getByRole('dialog').getByText(FERTILIZER_NAME)).toBeVisible();
@@ -124,7 +122,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'filled',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const t = await openFilledBill(context);
       await page.getByRole('button', { name: t('addProduct') }).click();
@@ -142,7 +140,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'split-offer',
-    async reach(context) {
+    async openState(context) {
       const t = await openFilledBill(context);
       await context.page
         .getByRole('textbox', { name: t('quantityOf', { name: FERTILIZER_NAME }) })
@@ -152,7 +150,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'batches',
-    async reach(context) {
+    async openState(context) {
       await openFilledBill(context);
       await context.page.getByRole('button', { name: 'N-2291' }).click();
       await expect(context.page.getByRole('radio', { name: 'N-1107' })).toBeDisabled();
@@ -160,7 +158,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'cash-and-upi',
-    async reach(context) {
+    async openState(context) {
       const { page } = context;
       const t = await openFilledBill(context);
       await page.getByRole('radio', { name: t('full'), exact: true }).click();
@@ -172,10 +170,10 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'buyer-details',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const t = app.getTranslator(messages);
-      await app.openSignedIn((await createCounter(context)).owner, '/bills/new');
+      await app.openSignedIn((await createBillingShop(context)).owner, '/bills/new');
       await page.getByRole('button', { name: 'Imidacloprid' }).click();
       await page.getByRole('button', { name: t('buyerDetails') }).click();
       await expect(page.getByRole('textbox', { name: t('buyerName') })).toBeVisible();
@@ -183,17 +181,17 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'bill',
-    async reach(context) {
-      const { owner, bill } = await createCounter(context);
+    async openState(context) {
+      const { owner, bill } = await createBillingShop(context);
       await context.app.openSignedIn(owner, getBillPath(bill));
       await expect(context.page.getByTestId('bill-summary')).toBeVisible();
     },
   },
   {
     name: 'bill-payments',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
-      const { owner, bill } = await createCounter(context);
+      const { owner, bill } = await createBillingShop(context);
       await app.openSignedIn(owner, getBillPath(bill));
       const cancelButton = page.getByRole('button', {
         name: app.getTranslator(detailMessages)('cancelBill'),
@@ -204,9 +202,9 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'bill-cancelled',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
-      const { owner, shop, lines } = await createCounter(context);
+      const { owner, shop, lines } = await createBillingShop(context);
       const bill = buildBill({ shop, lines: lines.slice(1), sequence: 2 });
       await owner.saveRecords([bill, buildInitialPayment(bill), buildBillCancellation(bill)]);
       await app.openSignedIn(owner, getBillPath(bill));
@@ -215,7 +213,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'bill-not-found',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/bills/unknown');
       await expect(
         page.getByText(app.getTranslator(detailMessages)('notFoundTitle'))

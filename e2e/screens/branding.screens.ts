@@ -8,14 +8,14 @@ const PATH = '/settings/branding';
 export const screens: ScreenState[] = [
   {
     name: 'first-use',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), PATH);
       await expect(page.getByText(app.getTranslator(messages)('logoAdd'))).toBeVisible();
     },
   },
   {
     name: 'with-logo',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const owner = await shops.createShop();
       await saveLogo(owner);
       await app.openSignedIn(owner, PATH);
@@ -24,7 +24,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'too-large',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       const t = app.getTranslator(messages);
       await app.openSignedIn(await shops.createShop(), PATH);
       const file = { name: 'logo.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(2_100_000) };
@@ -34,7 +34,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'offline',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       const owner = await shops.createShop();
       await saveLogo(owner);
       await device.setState({ isOnline: false });

@@ -16,12 +16,13 @@ import {
   buildPayment,
   buildShop,
 } from '../../dev/factories';
-import { expect, type ScreenState } from '../support';
-
-type Context = Parameters<ScreenState['reach']>[0];
+import { expect, type ScreenContext, type ScreenState } from '../support';
 
 /** Opens `getPath(customerId)` in a shop whose first customer owes ₹6,250. */
-async function openShop({ app, device, shops }: Context, getPath: (customerId: string) => string) {
+async function openShop(
+  { app, device, shops }: ScreenContext,
+  getPath: (customerId: string) => string
+) {
   const stockedShop = await shops.createStockedShop();
   const { owner, shop, customer } = stockedShop;
   const customerId = customer.id;
@@ -51,62 +52,62 @@ async function openShop({ app, device, shops }: Context, getPath: (customerId: s
   await app.openSignedIn(owner, getPath(customerId));
 }
 
-function openCustomer(context: Context) {
+function openCustomer(context: ScreenContext) {
   return openShop(context, (customerId) => `/customers/${customerId}`);
 }
 
-async function enterPayment(context: Context, amount: string) {
+async function enterPayment(context: ScreenContext, amount: string) {
   const t = context.app.getTranslator(payMessages);
   await openCustomer(context);
   await context.page.getByRole('button', { name: t('title') }).click();
   await context.page.getByRole('textbox', { name: t('amount') }).fill(amount);
 }
 
-async function openPayment(context: Context) {
+async function openPayment(context: ScreenContext) {
   await openCustomer(context);
   await context.page.getByTestId('timeline-row').first().click();
 }
 
-function expectText({ page }: Context, text: string) {
+function expectText({ page }: ScreenContext, text: string) {
   return expect(page.getByText(text).last()).toBeVisible();
 }
 
-function clickButton({ page }: Context, name: string) {
+function clickButton({ page }: ScreenContext, name: string) {
   return page.getByRole('button', { name }).click();
 }
 
 export const screens: ScreenState[] = [
   {
     name: 'empty',
-    async reach(context) {
+    async openState(context) {
       await context.app.openSignedIn(await context.shops.createShop(), '/customers');
       await expectText(context, context.app.getTranslator(listMessages)('emptyTitle'));
     },
   },
   {
     name: 'list',
-    async reach(context) {
+    async openState(context) {
       await openShop(context, () => '/customers');
       await expectText(context, 'Ramesh Patil');
     },
   },
   {
     name: 'detail',
-    async reach(context) {
+    async openState(context) {
       await openCustomer(context);
       await expectText(context, '+₹2,950');
     },
   },
   {
     name: 'quick-pay',
-    async reach(context) {
+    async openState(context) {
       await enterPayment(context, '3000');
       await expectText(context, '₹3,250');
     },
   },
   {
     name: 'quick-pay-upi',
-    async reach(context) {
+    async openState(context) {
       await enterPayment(context, '3000');
       await context.page.getByRole('radio', { name: 'UPI' }).click();
       await expectText(context, 'kisankrushi@okbank');
@@ -114,7 +115,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'quick-pay-cash-limit',
-    async reach(context) {
+    async openState(context) {
       const t = context.app.getTranslator(ledgerMessages);
       await enterPayment(context, '199000');
       await expectText(context, t('cashLimitTitle', { limit: '₹2,00,000' }));
@@ -122,7 +123,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'quick-pay-saved',
-    async reach(context) {
+    async openState(context) {
       const t = context.app.getTranslator(payMessages);
       await enterPayment(context, '3000');
       await clickButton(context, t('saveAmount', { amount: '₹3,000' }));
@@ -131,7 +132,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'picker',
-    async reach(context) {
+    async openState(context) {
       await openShop(context, () => '/');
       await clickButton(context, context.app.getTranslator(payMessages)('title'));
       await expectText(context, 'सुनीता जाधव');
@@ -139,14 +140,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'payment',
-    async reach(context) {
+    async openState(context) {
       await openPayment(context);
       await expectText(context, context.app.getTranslator(detailMessages)('paidTowards'));
     },
   },
   {
     name: 'void-payment',
-    async reach(context) {
+    async openState(context) {
       const t = context.app.getTranslator(correctionMessages);
       await openPayment(context);
       await clickButton(context, t('voidPayment'));
@@ -155,7 +156,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'refund',
-    async reach(context) {
+    async openState(context) {
       await openShop(context, () => '/customers');
       await clickButton(context, 'गणेश शिंदे');
       await clickButton(context, context.app.getTranslator(detailMessages)('refund'));
@@ -164,14 +165,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'form',
-    async reach(context) {
+    async openState(context) {
       await openShop(context, (customerId) => `/customers/${customerId}/edit`);
       await expectText(context, context.app.getTranslator(customerMessages)('saveCustomer'));
     },
   },
   {
     name: 'remind-all',
-    async reach(context) {
+    async openState(context) {
       const t = context.app.getTranslator(reminderMessages);
       await openShop(context, () => '/customers/reminders');
       await clickButton(context, t('skip'));
@@ -180,14 +181,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'archived',
-    async reach(context) {
+    async openState(context) {
       await openShop(context, () => '/customers/archived');
       await expectText(context, context.app.getTranslator(archiveMessages)('explanation'));
     },
   },
   {
     name: 'contacts',
-    async reach(context) {
+    async openState(context) {
       await openShop(context, () => '/customers/contacts');
       await context.page.getByRole('checkbox', { name: 'विठ्ठल मोरे' }).click();
       await expectText(context, context.app.getTranslator(contactMessages)('add', { count: 1 }));
@@ -195,7 +196,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'contacts-denied',
-    async reach(context) {
+    async openState(context) {
       await context.device.setState({ contactsPermission: 'denied' });
       await context.app.openSignedIn(await context.shops.createShop(), '/customers/contacts');
       await expectText(context, context.app.getTranslator(contactMessages)('deniedTitle'));

@@ -7,9 +7,7 @@ import { messages as statementMessages } from '~/view/statement/locales';
 import { billExportMessages } from '~/widget/bill-export/locales';
 
 import { createBilledShop } from '../documents/createBilledShop';
-import { expect, type ScreenState } from '../support';
-
-type ScreenContext = Parameters<ScreenState['reach']>[0];
+import { expect, type ScreenContext, type ScreenState } from '../support';
 
 async function openBilledShop({ app, device, shops }: ScreenContext, path: string) {
   const { owner, customer } = await createBilledShop(shops, device);
@@ -19,21 +17,21 @@ async function openBilledShop({ app, device, shops }: ScreenContext, path: strin
 export const screens: ScreenState[] = [
   {
     name: 'bills-empty',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/bills');
       await expect(page.getByText(app.getTranslator(billsMessages)('emptyTitle'))).toBeVisible();
     },
   },
   {
     name: 'bills',
-    async reach(context) {
+    async openState(context) {
       await openBilledShop(context, '/bills');
       await expect(context.page.getByText('KK-O-004')).toBeVisible();
     },
   },
   {
     name: 'bills-no-results',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openBilledShop(context, '/bills');
       await page.getByRole('searchbox').fill('KK-O-999');
@@ -42,7 +40,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'bills-error',
-    async reach(context) {
+    async openState(context) {
       const { app, page, device } = context;
       await device.setState({ storageFault: 'read', storageKeyPattern: 'day/2027' });
       await openBilledShop(context, '/bills');
@@ -53,7 +51,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'download',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const name = app.getTranslator(billExportMessages)('downloadPdfs');
       await openBilledShop(context, '/bills');
@@ -63,7 +61,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'export',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openBilledShop(context, '/settings/export-bills');
       await expect(page.getByText(app.getTranslator(exportMessages)('description'))).toBeVisible();
@@ -71,7 +69,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'export-progress',
-    async reach(context) {
+    async openState(context) {
       const { app, page, device } = context;
       const t = app.getTranslator(billExportMessages);
       await device.setState({ printerDelayMs: 20_000 });
@@ -82,7 +80,7 @@ export const screens: ScreenState[] = [
   },
   ...(['a5', 'roll58'] as const).map((paper) => ({
     name: `printing-${paper}`,
-    async reach(context: ScreenContext) {
+    async openState(context: ScreenContext) {
       const { app, page } = context;
       const radio = page.getByRole('radio', { name: app.getTranslator(printMessages)(paper) });
       await openBilledShop(context, '/settings/printing');
@@ -93,7 +91,7 @@ export const screens: ScreenState[] = [
   })),
   {
     name: 'statement',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openBilledShop(context, '/customers/:customerId/statement');
       await expect(
@@ -103,7 +101,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'statement-empty',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const { owner, customer } = await shops.createStockedShop();
       await app.openSignedIn(owner, `/customers/${customer.id}/statement`);
       await expect(

@@ -9,14 +9,14 @@ const LONG_NAME = 'श्री संत तुकाराम महारा�
 export const screens: ScreenState[] = [
   {
     name: 'first-use',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop());
       await expect(page.getByText(app.getTranslator(messages)('noBills'))).toBeVisible();
     },
   },
   {
     name: 'filled',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const { owner, shop, product, batch, customer } = await shops.createStockedShop();
       const sale = { shop, date: getCalendarDate(Date.now()) };
       const lines = [{ product, batch, quantityMilli: 2000, ratePaise: 125_000 }];
@@ -35,7 +35,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'offline-long-values-negative-stock',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       const { owner, shop, product, batch } = await shops.createStockedShop({ name: LONG_NAME });
       const customer = buildCustomer({ name: LONG_NAME });
       const lines = [{ product, batch, quantityMilli: 11_000, ratePaise: 90_909_090 }];

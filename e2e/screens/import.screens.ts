@@ -1,17 +1,14 @@
 import { refusalMessages } from '~/entity/data-import/locales/refusals';
 import { messages } from '~/view/data-import/locales';
 
-import { expect, type ScreenState } from '../support';
+import { expect, type ScreenContext, type ScreenState } from '../support';
 
 const PRODUCTS_CSV = `Item,Group,Unit,GST,Rate,Batch,Expiry,Qty,Rack
 Urea 45 kg,Fertilizer,bag,5,266.50,00417,,120,A1
 सोयाबीन बियाणे,Seed,bag,,3300,L-22,06/2027,40,A2
 Imidacloprid 500 ml,Pesticide,bottle,18,1250.50,IM-77,31-02-2028,14,B1`;
 
-async function pickProducts(
-  { app, page, device, shops }: Parameters<ScreenState['reach']>[0],
-  csv: string
-) {
+async function pickProducts({ app, page, device, shops }: ScreenContext, csv: string) {
   const button = page.getByRole('button', { name: app.getTranslator(messages)('chooseFile') });
   await app.openSignedIn(await shops.createShop(), '/import?kind=products');
   await device.pickFile({ name: 'stock.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) }, () =>
@@ -22,7 +19,7 @@ async function pickProducts(
 export const screens: ScreenState[] = [
   {
     name: 'refused',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await pickProducts(context, 'Name,Price');
       await expect(page.getByText(app.getTranslator(refusalMessages)('noRows'))).toBeVisible();
@@ -30,14 +27,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'preview',
-    async reach(context) {
+    async openState(context) {
       await pickProducts(context, PRODUCTS_CSV);
       await expect(context.page.getByText('Imidacloprid 500 ml')).toBeVisible();
     },
   },
   {
     name: 'columns',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const t = app.getTranslator(messages);
       await pickProducts(context, PRODUCTS_CSV);

@@ -10,7 +10,7 @@ import { createPhoneNumber, expect, SignInDriver, type ScreenState } from '../su
 export const screens: ScreenState[] = [
   {
     name: 'language',
-    async reach({ app, page }) {
+    async openState({ app, page }) {
       await page.goto('/');
       const option = page.getByRole('radio', { name: LANGUAGE_NAMES[app.language] });
       await option.click();
@@ -19,14 +19,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'sign-in',
-    async reach({ app, page }) {
+    async openState({ app, page }) {
       await app.openSignedOut();
       await expect(page.getByText(app.getTranslator(signInMessages)('intro'))).toBeVisible();
     },
   },
   {
     name: 'sign-in-offline',
-    async reach({ app, page, device }) {
+    async openState({ app, page, device }) {
       await device.setState({ isOnline: false });
       await app.openSignedOut();
       await new SignInDriver(app, createPhoneNumber()).submitPhone();
@@ -35,7 +35,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'access-revoked',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const owner = await shops.createShop();
       const staff = await shops.createStaff(owner);
       await app.openSignedIn(staff);
@@ -47,7 +47,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'wrong-code',
-    async reach({ app, page }) {
+    async openState({ app, page }) {
       const signIn = new SignInDriver(app, createPhoneNumber());
       await app.openSignedOut();
       await signIn.submitPhone();
@@ -58,7 +58,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'shop-setup',
-    async reach({ app, page }) {
+    async openState({ app, page }) {
       await app.openSignedOut();
       await new SignInDriver(app, createPhoneNumber()).signIn();
       await page.getByRole('button', { name: app.getTranslator(setupMessages)('submit') }).click();
@@ -67,7 +67,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'first-download',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await page.route('**/sync/pull*', () => undefined);
       await app.openSignedIn(await shops.createShop(), '/', { isDownloaded: false });
       await expect(page.getByText(app.getTranslator(downloadMessages)('message'))).toBeVisible();
@@ -75,7 +75,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'first-download-paused',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       await device.setState({ isOnline: false });
       await app.openSignedIn(await shops.createShop(), '/', { isDownloaded: false });
       await expect(page.getByText(app.getTranslator(downloadMessages)('server'))).toBeVisible();
@@ -83,7 +83,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'storage-error',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       await device.setState({ storageFault: 'read', storageKeyPattern: 'session' });
       await app.openSignedIn(await shops.createShop());
       await expect(page.getByText(app.getTranslator(storageMessages)('title'))).toBeVisible();
@@ -91,7 +91,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'not-found',
-    async reach({ app, page }) {
+    async openState({ app, page }) {
       await app.openSignedOut('/unknown');
       await expect(page.getByText(app.getTranslator(notFoundMessages)('title'))).toBeVisible();
     },

@@ -7,24 +7,22 @@ import { messages } from '~/view/reports/locales';
 import { messages as shareMessages } from '~/widget/report-share/locales';
 
 import { buildBatch, buildBill, buildStockMovement } from '../../dev/factories';
-import { expect, type ScreenState } from '../support';
+import { expect, type ScreenContext, type ScreenState } from '../support';
 
-type Context = Parameters<ScreenState['reach']>[0];
-
-async function openDemoReport({ app, page, shops }: Context, path: string) {
+async function openDemoReport({ app, page, shops }: ScreenContext, path: string) {
   await app.openSignedIn(await shops.getDemoShop(), path);
   await expect(page.getByTestId('report-summary')).toBeVisible();
 }
 
 function createDemoState(name: string, path: string): ScreenState {
-  return { name, reach: (context) => openDemoReport(context, path) };
+  return { name, openState: (context) => openDemoReport(context, path) };
 }
 
 export const screens: ScreenState[] = [
   createDemoState('year', '/reports'),
   {
     name: 'month',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const t = app.getTranslator(reportMessages);
       await openDemoReport(context, '/reports');
@@ -35,7 +33,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'day-share',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openDemoReport(context, '/reports');
       await page.getByRole('radio', { name: app.getTranslator(reportMessages)('day') }).click();
@@ -46,7 +44,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'first-use',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/reports');
       await expect(page.getByText(app.getTranslator(messages)('firstUse'))).toBeVisible();
     },
@@ -56,7 +54,7 @@ export const screens: ScreenState[] = [
   createDemoState('day-summary', '/reports/day-summary'),
   {
     name: 'purchases-by-category',
-    async reach(context) {
+    async openState(context) {
       const name = context.app.getTranslator(purchaseMessages)('byCategory');
       await openDemoReport(context, '/reports/purchases');
       await context.page.getByRole('radio', { name }).click();
@@ -65,7 +63,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'purchase-history',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openDemoReport(context, '/reports/purchases');
       await page.getByRole('button', { name: '₹' }).first().click();
@@ -76,7 +74,7 @@ export const screens: ScreenState[] = [
   createDemoState('stock-register', '/reports/stock-register'),
   {
     name: 'expiry',
-    async reach({ app, page, shops, device }) {
+    async openState({ app, page, shops, device }) {
       const { owner, product } = await shops.createStockedShop();
       const batches = ['2026-12-20', '2027-01-31', '2027-03-15'].map((expiryDate, index) =>
         buildBatch({ productId: product.id, batchNumber: `IM-${index + 1}`, expiryDate })
@@ -91,7 +89,7 @@ export const screens: ScreenState[] = [
   createDemoState('gst-return', '/reports/gst-return'),
   {
     name: 'gst-problem',
-    async reach({ app, page, shops, device }) {
+    async openState({ app, page, shops, device }) {
       const t = app.getTranslator(gstMessages);
       const { owner, shop, batch, customer, ...stock } = await shops.createStockedShop();
       const product = { ...stock.product, hsn: null };

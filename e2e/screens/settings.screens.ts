@@ -7,21 +7,21 @@ import { expect, type ScreenState } from '../support';
 export const screens: ScreenState[] = [
   {
     name: 'owner',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/settings');
       await expect(page.getByText(app.getTranslator(messages)('shopHint'))).toBeVisible();
     },
   },
   {
     name: 'staff',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createStaff(await shops.createShop()), '/settings');
       await expect(page.getByText(app.getTranslator(messages)('phoneSection'))).toBeVisible();
     },
   },
   {
     name: 'language',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const name = app.getTranslator(commonMessages)('language');
       await app.openSignedIn(await shops.createShop(), '/settings');
       await page.getByRole('button', { name }).first().click();
@@ -30,7 +30,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'sign-out',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/settings');
       await page.getByRole('button', { name: app.getTranslator(messages)('signOut') }).click();
       await expect(page.getByRole('alertdialog')).toBeVisible();
@@ -38,7 +38,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'shop-details',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/settings/shop');
       await expect(page.getByText(app.getTranslator(detailsMessages)('intro'))).toBeVisible();
     },

@@ -7,7 +7,7 @@ import { expect, type ScreenState } from '../support';
 export const screens: ScreenState[] = [
   {
     name: 'empty-offline',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       await device.setState({ isOnline: false });
       await app.openSignedIn(await shops.createShop(), '/settings/staff');
       await expect(page.getByText(app.getTranslator(messages)('offline'))).toBeVisible();
@@ -15,7 +15,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'list',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const owner = await shops.createShop();
       await shops.createStaff(owner, 'सचिन');
       await shops.createStaff(
@@ -28,7 +28,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'add',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const name = app.getTranslator(messages)('add');
       await app.openSignedIn(await shops.createShop(), '/settings/staff');
       await page.getByRole('button', { name }).click();
@@ -37,7 +37,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'devices',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const owner = await shops.createShop();
       await shops.createStaff(owner);
       const lostPhone = await shops.createStaff(owner, 'आशा');
@@ -48,7 +48,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'devices-offline',
-    async reach({ app, page, device, shops }) {
+    async openState({ app, page, device, shops }) {
       await device.setState({ isOnline: false });
       await app.openSignedIn(await shops.createShop(), '/settings/devices');
       await expect(page.getByText(app.getTranslator(authMessages)('offlineMessage'))).toBeVisible();

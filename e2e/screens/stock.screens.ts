@@ -10,12 +10,14 @@ import { messages as alertMessages } from '~/widget/stock-alerts/locales';
 
 import { buildSalesReturn } from '../../dev/factories';
 import { createSampleInventory } from '../stock/createSampleInventory';
-import { expect, type ScreenState } from '../support';
+import { expect, type ScreenContext, type ScreenState } from '../support';
 
-type Context = Parameters<ScreenState['reach']>[0];
-type Sample = Awaited<ReturnType<typeof createSampleInventory>>;
+type SampleInventory = Awaited<ReturnType<typeof createSampleInventory>>;
 
-async function openSample({ app, shops }: Context, getPath: (sample: Sample) => string) {
+async function openSample(
+  { app, shops }: ScreenContext,
+  getPath: (sample: SampleInventory) => string
+) {
   const sample = await createSampleInventory(shops);
   await app.openSignedIn(sample.owner, getPath(sample));
 }
@@ -23,21 +25,21 @@ async function openSample({ app, shops }: Context, getPath: (sample: Sample) => 
 export const screens: ScreenState[] = [
   {
     name: 'empty',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/products');
       await expect(page.getByText(app.getTranslator(listMessages)('emptyTitle'))).toBeVisible();
     },
   },
   {
     name: 'list',
-    async reach(context) {
+    async openState(context) {
       await openSample(context, () => '/products');
       await expect(context.page.getByText('DAP, 50 kg')).toBeVisible();
     },
   },
   {
     name: 'low-stock-without-notifications',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await app.device.setState({ notificationsPermission: 'denied' });
       await openSample(context, () => '/products?filter=lowStock');
@@ -48,14 +50,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'negative-stock',
-    async reach(context) {
+    async openState(context) {
       await openSample(context, () => '/products?filter=negativeStock');
       await expect(context.page.getByText('Soybean, 30 kg')).toBeVisible();
     },
   },
   {
     name: 'new-product',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const t = app.getTranslator(formMessages);
       await app.openSignedIn(await shops.createShop(), '/products/new');
       await page.getByRole('textbox', { name: t('price') }).fill('805');
@@ -65,14 +67,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'product',
-    async reach(context) {
+    async openState(context) {
       await openSample(context, ({ pesticide }) => `/products/${pesticide.id}`);
       await expect(context.page.getByTestId('stock-card')).toBeVisible();
     },
   },
   {
     name: 'add-stock',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const t = app.getTranslator(batchMessages);
       await openSample(context, ({ pesticide }) => `/products/${pesticide.id}/add-stock`);
@@ -82,7 +84,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'expiry-month',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openSample(context, ({ pesticide }) => `/products/${pesticide.id}/add-stock`);
       const name = app.getTranslator(batchMessages)('expiryMonth');
@@ -92,14 +94,14 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'batch',
-    async reach(context) {
+    async openState(context) {
       await openSample(context, ({ pesticideBatch }) => `/batches/${pesticideBatch.id}`);
       await expect(context.page.getByRole('button', { name: 'KK-O-001' })).toBeVisible();
     },
   },
   {
     name: 'batch-buyers',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const t = app.getTranslator(batchDetailMessages);
       await openSample(context, ({ pesticideBatch }) => `/batches/${pesticideBatch.id}`);
@@ -109,7 +111,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'adjust-stock',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       const name = app.getTranslator(batchDetailMessages)('adjust');
       await openSample(context, ({ oversoldBatch }) => `/batches/${oversoldBatch.id}`);
@@ -119,7 +121,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'categories',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openSample(context, () => '/categories');
       await page.getByRole('button', { name: app.getTranslator(categoryMessages)('add') }).click();
@@ -129,7 +131,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'return',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await openSample(context, ({ bill }) => `/bills/${bill.id}/return?date=${bill.date}`);
       const name = app.getTranslator(returnMessages)('returnAll');
@@ -140,7 +142,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'over-returned-bill',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       const { owner, bill } = await createSampleInventory(shops);
       await owner.saveRecords([
         buildSalesReturn(bill, [2000]),

@@ -5,7 +5,7 @@ import { expect, type ScreenState } from '../support';
 import { rejectCustomerPushes } from '../support/rejectCustomerPushes';
 
 /** Adds a customer through the form, then opens the sync status. */
-const saveCustomer: ScreenState['reach'] = async ({ app, page, shops }) => {
+const saveCustomer: ScreenState['openState'] = async ({ app, page, shops }) => {
   await app.openSignedIn(await shops.createShop(), '/customers/new');
   await page.getByRole('textbox').first().fill('आशा मोरे');
   await page.getByRole('button', { name: app.getTranslator(commonMessages)('save') }).click();
@@ -16,14 +16,14 @@ const saveCustomer: ScreenState['reach'] = async ({ app, page, shops }) => {
 export const screens: ScreenState[] = [
   {
     name: 'synced',
-    async reach({ app, page, shops }) {
+    async openState({ app, page, shops }) {
       await app.openSignedIn(await shops.createShop(), '/settings/sync');
       await expect(page.getByText(app.getTranslator(messages)('synced'))).toBeVisible();
     },
   },
   {
     name: 'offline-pending',
-    async reach(context) {
+    async openState(context) {
       await context.device.setState({ isOnline: false });
       await saveCustomer(context);
       await expect(context.page.getByRole('button', { name: 'आशा मोरे' })).toBeVisible();
@@ -31,7 +31,7 @@ export const screens: ScreenState[] = [
   },
   {
     name: 'failed',
-    async reach(context) {
+    async openState(context) {
       const { app, page } = context;
       await rejectCustomerPushes(page);
       await saveCustomer(context);

@@ -8,7 +8,7 @@ import type { AppDriver } from './AppDriver';
 import type { DeviceDriver } from './DeviceDriver';
 import type { ShopFactory } from './ShopFactory';
 
-interface ScreenContext {
+export interface ScreenContext {
   app: AppDriver;
   page: Page;
   device: DeviceDriver;
@@ -19,7 +19,7 @@ export interface ScreenState {
   /** In kebab-case, unique within its file. */
   name: string;
   /** Opens the state in `app.language`, and resolves once it is visible. */
-  reach(context: ScreenContext): Promise<void>;
+  openState(context: ScreenContext): Promise<void>;
 }
 
 const SCREENS_DIRECTORY = path.join(__dirname, '../screens');

@@ -26,7 +26,7 @@ function defineCaptures(job: CaptureJob): void {
 
       for (const screen of screens) {
         test(screen.name, async ({ app, page, device, shops }) => {
-          await screen.reach({ app, page, device, shops });
+          await screen.openState({ app, page, device, shops });
           if (job['large-text']) await enlargeText(page);
 
           for (const size of job.size) {

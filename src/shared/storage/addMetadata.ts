@@ -6,7 +6,7 @@ import type { DatabaseReader } from './definitions';
 import type { RecordInput } from './records';
 import { getShopState } from './shopState';
 
-/** The server refuses invalid characters for good, and with them every bill that copies the text. */
+/** The server rejects a record with an invalid character, and every bill that copies its text. */
 function parseRecord(fields: object): SyncRecord {
   const text = JSON.stringify(fields, (_key, value: unknown) =>
     typeof value === 'string' ? replaceInvalidCharacters(value) : value

@@ -8,7 +8,7 @@ import { getRetryDelay } from './getRetryDelay';
 import { LiveConnection } from './LiveConnection';
 import { syncShop } from './syncShop';
 
-/** Picks up other devices' changes when the WebSocket is unavailable. */
+/** Pulls other devices' changes when the WebSocket is unavailable. */
 const POLL_INTERVAL_MILLISECONDS = 300_000;
 /** Bounds how much of the outbox the next start must apply after a long time offline. */
 const SAVES_PER_CHECKPOINT = 25;
@@ -62,7 +62,7 @@ export class SyncScheduler {
   async start(): Promise<void> {
     const { store, services } = this.options;
     const lastSyncAt = await store.localValues.read<number>(LAST_SYNC_VALUE_NAME);
-    // A phone whose battery ran out can restart with its clock years behind, and without a signal.
+    // After a power loss a phone can start offline, with its clock years behind.
     const clockOffsetMilliseconds = Math.min(store.clock.now() - (lastSyncAt ?? 0), 0);
     this.status.setState({ lastSyncAt, clockOffsetMilliseconds });
     this.unsubscribeFunctions = [

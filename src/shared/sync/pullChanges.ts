@@ -46,7 +46,7 @@ export async function pullChanges(
 
   const members = page.members ?? store.state.members;
   const finalState = { ...store.state, ...position, members, hasCompletedDownload: true };
-  // Most pulls bring nothing, and must neither write nor re-render.
+  // Most pulls return no change, and must neither write nor re-render.
   if (JSON.stringify(finalState) !== JSON.stringify(store.state)) {
     await store.applyPull(records, { ...position, members, hasCompletedDownload: true });
   }

@@ -48,7 +48,7 @@ export { ValueRow } from './ValueRow';
 export { Icon, type IconName } from './Icon';
 export { SectionList } from './SectionList';
 export { PickerField } from './Field/PickerField';
-export { confirm, confirmDiscard } from './ConfirmDialog/confirm';
+export { requestConfirmation, confirmDiscard } from './ConfirmDialog/requestConfirmation';
 export { useCancellableTask } from './ProgressDialog/useCancellableTask';
 export { useToast } from './Toast/useToast';
 export { FormSelectField, FormSwitchRow, FormTextField } from './form/FormFields';

@@ -84,7 +84,7 @@ describe('sync', () => {
     expect(device.sendRequest.mock.calls.map(([config]) => config.url)).toEqual(['/sync/pull']);
   });
 
-  test('retries by itself after a failure', async () => {
+  test('retries automatically after a failure', async () => {
     const { backend, device, store, saveCustomer } = await startSession();
     device.sendRequest = failRequest;
     await saveCustomer();

@@ -92,7 +92,7 @@ export class AuthController {
           await clearShopData(this.services.keyValueStore, shop.store.session.shopId);
         }
       } finally {
-        // `clearShopData` fails on a full disk, and the session must end all the same.
+        // `clearShopData` fails on a full disk, and the credentials must still be removed.
         await removeCredentials(this.services);
       }
       this.setState({

@@ -19,7 +19,7 @@ function sumDraftQuantity(lines: readonly DraftLine[]): number {
   return sumItems(lines, getQuantity);
 }
 
-/** Returns the sellable batches, earliest expiry first, with the stock that `lines` leave over. */
+/** Returns the sellable batches, earliest expiry first, with their stock after `lines`. */
 function listAvailableBatches(lines: readonly DraftLine[], stock: ProductStock) {
   return stock.sellableBatches
     .map(({ batch, stockMilli }) => ({

@@ -28,7 +28,7 @@ export function useCustomerForm(customer: Partial<CustomerRecord>) {
     createCustomerFormInput(customer, initialOpeningPaise, shopStateCode)
   );
 
-  async function save({ details, openingBalancePaise }: CustomerFormOutput) {
+  async function saveForm({ details, openingBalancePaise }: CustomerFormOutput) {
     const isDefaultState = details.stateCode === shopStateCode && details.gstin === null;
     const isOpeningChanged = openingBalancePaise !== initialOpeningPaise;
     const savedId = await saveCustomer(
@@ -40,5 +40,5 @@ export function useCustomerForm(customer: Partial<CustomerRecord>) {
     return getCustomer(store, savedId);
   }
 
-  return { form, save };
+  return { form, saveForm };
 }

@@ -11,16 +11,16 @@ function normalizeName(text: string | null): string {
   return (text ?? '').toLowerCase().replace(/[\s.]/g, '');
 }
 
-/** Tells namesakes apart by phone if both have one, and else by village. */
-function isSamePerson(customer: CustomerRecord, row: CustomerRow): boolean {
+/** Compares two customers of equal name by phone if both have one, and else by village. */
+function isSameCustomer(customer: CustomerRecord, row: CustomerRow): boolean {
   if (customer.phone && row.phone) return customer.phone === row.phone;
   return normalizeName(customer.village) === normalizeName(row.village);
 }
 
 /** Returns a function that gives the records of each row in turn; none if the shop has them. */
 export function createCustomerPlanner(store: ShopStore) {
-  const liveCustomers = store.catalogue.customer.list().filter(({ isDeleted }) => !isDeleted);
-  const customersByName = groupItems(liveCustomers, ({ name }) => normalizeName(name));
+  const storedCustomers = store.catalogue.customer.list().filter(({ isDeleted }) => !isDeleted);
+  const customersByName = groupItems(storedCustomers, ({ name }) => normalizeName(name));
   const customersByPhone = indexCustomersByPhone(store);
   const rowNumbersByKey = new Map<string, number>();
 
@@ -34,8 +34,10 @@ export function createCustomerPlanner(store: ShopStore) {
     }
     rowNumbersByKey.set(key, reader.rowNumber);
     const id = deriveImportId(store.shop.id, key, store.catalogue.customer);
-    const hasNamesake = customersByName.get(name)?.some((customer) => isSamePerson(customer, row));
-    if (hasNamesake || store.catalogue.customer.get(id)) return [];
+    const hasMatchingCustomer = customersByName
+      .get(name)
+      ?.some((customer) => isSameCustomer(customer, row));
+    if (hasMatchingCustomer || store.catalogue.customer.get(id)) return [];
 
     const [phoneOwner] = customersByPhone.get(row.phone) ?? [];
     if (phoneOwner) reader.addProblem('sharedPhone', 'phone', phoneOwner.name);

@@ -19,9 +19,9 @@ import { CategoryResolver } from './CategoryResolver';
 /** Returns a function that gives the records of each row in turn; none if the shop has them. */
 export function createProductPlanner(store: ShopStore, language: Language) {
   const categories = new CategoryResolver(store, language);
-  const liveProducts = store.catalogue.product.list().filter(({ isDeleted }) => !isDeleted);
+  const storedProducts = store.catalogue.product.list().filter(({ isDeleted }) => !isDeleted);
   const productsByKey = new Map<string, RecordInput<ProductRecord>>(
-    liveProducts.map((product) => [getProductKey(product), product])
+    storedProducts.map((product) => [getProductKey(product), product])
   );
   const earlierRowsByKey = new Map<string, (BatchFields & { rowNumber: number })[]>();
 

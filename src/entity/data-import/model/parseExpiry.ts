@@ -53,7 +53,7 @@ export function parseExpiry(text: string): CalendarDate | null {
   return dayText === undefined ? getMonthRange(date).endDate : date;
 }
 
-/** Tells which orders of day and month `text` allows, if it is numeric and starts with either. */
+/** Returns which orders of day and month `text` allows, if it is numeric and starts with either. */
 export function getDateOrder(text: string): 'monthFirst' | 'ambiguous' | 'other' {
   const parts = splitDate(text);
   const [first = 0, second = 0] = parts.map(Number);

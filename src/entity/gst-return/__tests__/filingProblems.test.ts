@@ -26,7 +26,7 @@ test('lists each bill of a product without an HSN once', async () => {
   expect(await listProblems()).toEqual([['missingHsn', 'KK-O-001', 'KK-O-003']]);
 });
 
-test('an HSN that is added to the product later solves the problem', async () => {
+test('an HSN that is added to the product later resolves missingHsn', async () => {
   const { store, buildLine, saveSale, listProblems, readCsvRows } = await createCheckedShop();
   const line = buildLine('Zinc', null, 5);
   await saveSale({ lines: [line] });

@@ -39,7 +39,7 @@ describe('a bill with exempt, 5% and 18% lines', () => {
     return gstShop;
   }
 
-  test('feeds exemp and two rate rows of b2cs', async () => {
+  test('populates exemp and two rate rows of b2cs', async () => {
     const { readCsvRows } = await createShopWithMixedBill();
 
     expect(await readCsvRows('exemp')).toEqual([
@@ -54,7 +54,7 @@ describe('a bill with exempt, 5% and 18% lines', () => {
     ]);
   });
 
-  test('feeds exemp and two rate rows of b2b when the buyer has a GSTIN', async () => {
+  test('populates exemp and two rate rows of b2b when the buyer has a GSTIN', async () => {
     const { readCsvRows } = await createShopWithMixedBill(registeredBuyer);
 
     const invoice = '27AAACR5055K1Z7,Sahyadri FPC,KK-O-001,11-Jan-27,4506.5,27-Maharashtra';
@@ -121,7 +121,7 @@ test('any other return is deducted from b2cs and from the HSN summary', async ()
   expect(await readCsvRows('hsn(b2c)')).toEqual(['3105,DAP,BAG-BAGS,1,315,5,300,0,7.5,7.5,0']);
 });
 
-test('an HSN description is cut to 30 characters', async () => {
+test('an HSN description is truncated to 30 characters', async () => {
   const { buildLine, saveSale, readCsvRows } = await createGstShop();
   await saveSale({ lines: [buildLine('x'.repeat(31), '3105', 5)] });
 

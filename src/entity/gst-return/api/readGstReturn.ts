@@ -20,7 +20,7 @@ export interface GstReturn {
   problems: FilingProblem[];
   /** Of GST bills, net of returns. */
   totals: { taxablePaise: number; cgstPaise: number; sgstPaise: number; igstPaise: number };
-  /** The live non-GST bills that a regular registered shop issued. */
+  /** The uncancelled non-GST bills that a regular registered shop issued. */
   unreportedBills: { count: number; totalPaise: number };
 }
 

@@ -38,7 +38,7 @@ export function formatPlaceOfSupply(bill: BillRecord): string {
 }
 
 /**
- * Returns the lines of live GST bills and of their credit notes. A line that was billed without an
+ * Returns the lines of uncancelled GST bills and of their credit notes. A line that was billed without an
  * HSN takes it from `getProductHsn`, because a bill cannot be edited.
  */
 export function listGstLines(

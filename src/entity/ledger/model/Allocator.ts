@@ -73,7 +73,7 @@ export class Allocator {
     }
   }
 
-  /** Removes the debit or credit `id`, and gives its allocations back to the other side. */
+  /** Removes the debit or credit `id`, and reverses its allocations. */
   removeItem(id: string): void {
     this.debits.remove(id);
     this.credits.remove(id);

@@ -13,7 +13,7 @@ export function isStockRecord(record: ImmutableRecord): record is StockRecord {
   return record.type === 'stockMovement' || record.type === 'salesReturn' || record.type === 'bill';
 }
 
-/** Returns what `record` does to stock, as long as it is not revoked. */
+/** Returns the stock changes of `record`, which apply unless it is revoked. */
 export function listStockChanges(record: ImmutableRecord): StockChange[] {
   switch (record.type) {
     case 'stockMovement':

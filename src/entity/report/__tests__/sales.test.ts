@@ -37,7 +37,7 @@ test('deducts a return on its own day', async () => {
   expect(getSales(store, getPeriod('day', '2027-01-11')).netPaise).toBe(-11_800);
 });
 
-test('leaves out a cancelled bill together with its return', async () => {
+test('omits a cancelled bill together with its return', async () => {
   const { store, gstBill, salesReturn } = await createShopWithBills();
   await store.save(() => [salesReturn, buildBillCancellation(gstBill)]);
 

@@ -91,7 +91,7 @@ describe('readProductSales', () => {
     expect(await readProductSales(store, DECEMBER)).toMatchObject([{ marginPaise: 8000 }]);
   });
 
-  test('a product without a cost has no margin, and is left out of the total', async () => {
+  test('a product without a cost has no margin, and is excluded from the total', async () => {
     const { store } = await createTradingShop(null);
 
     const totals = sumMargins(await readProductSales(store, DECEMBER));

@@ -26,8 +26,8 @@ function createDayTable(documents: SaleDocument[], language: Language): ReportTa
   const walkInName = createTranslator(commonMessages, language)('walkIn');
   const getTypeAmount = ({ bill, totalPaise }: SaleDocument, billType: BillType) =>
     bill.billType === billType ? totalPaise : null;
-  const liveDocuments = documents.filter(({ isCancelled }) => !isCancelled);
-  return createReportTable(t('sales'), liveDocuments, [
+  const activeDocuments = documents.filter(({ isCancelled }) => !isCancelled);
+  return createReportTable(t('sales'), activeDocuments, [
     { header: t('billNumber'), kind: 'text', getValue: ({ record }) => record.number },
     { header: t('customer'), kind: 'text', getValue: ({ bill }) => bill.buyer?.name ?? walkInName },
     { header: t('gst'), kind: 'amount', getValue: (row) => getTypeAmount(row, 'GST') },

@@ -32,7 +32,7 @@ export function createEmptyTotals(date: CalendarDate): DailyTotals {
   };
 }
 
-/** Returns `totals` with `record` added (`sign` 1) or taken out (`sign` -1). */
+/** Returns `totals` with `record` added (`sign` 1) or subtracted (`sign` -1). */
 export function addToTotals(
   totals: DailyTotals,
   record: ImmutableRecord,

@@ -56,7 +56,7 @@ export function useReportQuery<Result>(
   }, [data]);
   useFocusEffect(
     useCallback(() => {
-      if (haveSourcesChanged(store, sourcesRef.current)) void refetch();
+      if (hasSourceChanged(store, sourcesRef.current)) void refetch();
     }, [store, refetch])
   );
 
@@ -71,12 +71,12 @@ export function useReportQuery<Result>(
     data: status === 'ready' ? data?.result : undefined,
     status,
     progress,
-    isOutdated: haveSourcesChanged(store, data?.sources),
+    isOutdated: hasSourceChanged(store, data?.sources),
     cancel: () => void queryClient.cancelQueries({ queryKey }),
     refresh: () => void refetch(),
   };
 }
 
-function haveSourcesChanged(store: ShopStore, sources: readonly unknown[] | undefined): boolean {
+function hasSourceChanged(store: ShopStore, sources: readonly unknown[] | undefined): boolean {
   return listReportSources(store).some((source, index) => sources && source !== sources[index]);
 }

@@ -16,7 +16,7 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
-/** Returns the size of the largest block of equally wide rows. Title rows mislead Papa's own guess. */
+/** Returns the size of the largest block of equally wide rows. Papa's detection fails on title rows. */
 function scoreDelimiter(text: string, delimiter: string): number {
   const { data } = Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT });
   const rowsByWidth = groupItems(data, (cells) => cells.length);

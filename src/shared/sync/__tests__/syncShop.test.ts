@@ -19,7 +19,7 @@ function listOutboxKeys(phone) {
   return [...phone.disk.entries.keys()].filter((key) => key.includes('/outbox/'));
 }
 
-test('brings a record to another phone', async () => {
+test('replicates a record to another phone', async () => {
   const backend = new MemoryBackend();
   const [first, second] = [await createPhone(backend), await createPhone(backend)];
   const [customer] = await first.store.save(() => [buildCustomer()]);
@@ -93,7 +93,7 @@ test('resumes an interrupted first download after the last page that arrived', a
   expect(phone.store.state).toMatchObject({ cursor: 2, hasCompletedDownload: false });
 });
 
-test('uploads what a restored server lost', async () => {
+test('uploads the records that a restored server lacks', async () => {
   const backend = new MemoryBackend();
   const phone = await createPhone(backend);
   const restoreBackup = await backend.createBackup();
@@ -151,7 +151,7 @@ test('resumes an interrupted upload to a restored server', async () => {
   expect(getOutstanding(store, customer.id)).toBe(-2000 * 100);
 });
 
-test('leaves staff nothing failed when a restored server has their customer in a later version', async () => {
+test('marks no staff record as failed when a restored server has their customer in a later version', async () => {
   const backend = new MemoryBackend();
   const [owner, staff] = [await createPhone(backend), await createPhone(backend, 'staff')];
   const restoreBackup = await backend.createBackup();

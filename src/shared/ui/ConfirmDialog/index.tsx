@@ -5,25 +5,25 @@ import { commonMessages, useTranslation } from '~/shared/i18n';
 import { Button } from '../Button';
 import { Dialog } from '../Overlay/Dialog';
 import { Text } from '../Text';
-import { answerConfirm, useConfirmStore } from './confirm';
+import { resolveConfirmation, useConfirmStore } from './requestConfirmation';
 
 export function ConfirmDialog() {
   const t = useTranslation(commonMessages);
   const request = useConfirmStore((state) => state.request);
   if (!request) return null;
   return (
-    <Dialog title={request.title} onDismiss={() => answerConfirm(false)}>
+    <Dialog title={request.title} onDismiss={() => resolveConfirmation(false)}>
       <Text color="secondary">{request.message}</Text>
       <View className="gap-2 pt-3">
         <Button
           label={request.confirmLabel}
           variant={request.isDestructive ? 'danger' : 'primary'}
-          onPress={() => answerConfirm(true)}
+          onPress={() => resolveConfirmation(true)}
         />
         <Button
           label={request.cancelLabel ?? t('back')}
           variant="text"
-          onPress={() => answerConfirm(false)}
+          onPress={() => resolveConfirmation(false)}
         />
       </View>
     </Dialog>

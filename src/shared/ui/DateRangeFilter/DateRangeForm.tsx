@@ -23,7 +23,7 @@ export function DateRangeForm({ value, onChange, onClear }: DateRangeFormProps) 
   const [draft, setDraft] = useState(value ?? { startDate: today, endDate: today });
   const selectedKey = value && findDatePreset(value, today)?.key;
 
-  // A bound that passes the other moves it along, so the range is never inverted.
+  // A bound that crosses the other also moves it, so the range is never inverted.
   function setStartDate(startDate: string) {
     setDraft({ startDate, endDate: startDate > draft.endDate ? startDate : draft.endDate });
   }

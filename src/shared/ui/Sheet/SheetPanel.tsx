@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { confirmDiscard } from '../ConfirmDialog/confirm';
+import { confirmDiscard } from '../ConfirmDialog/requestConfirmation';
 import { useIsTopmostOverlay } from '../Overlay/overlayStore';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';

@@ -22,7 +22,7 @@ export function Sheet(props: SheetProps) {
     if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
-  // The library ignores a close that precedes its first layout, so a timer does the unmounting.
+  // The library ignores a close that precedes its first layout, so a timer unmounts the sheet.
   useEffect(() => {
     if (isOpen || !state.isMounted) return;
     const timer = setTimeout(

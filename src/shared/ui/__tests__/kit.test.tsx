@@ -53,11 +53,11 @@ describe('a form', () => {
   function AmountForm({ onSave }: { onSave: (values: unknown) => unknown }) {
     const form = useZodForm(schema, { amountPaise: '' });
     useUnsavedChangesGuard(form.formState.isDirty);
-    const submit = useFormSubmit(form, onSave);
+    const submitForm = useFormSubmit(form, onSave);
     return (
       <>
         <FormTextField control={form.control} name="amountPaise" kind="amount" label="Amount" />
-        <Button label="Save" onPress={submit} />
+        <Button label="Save" onPress={submitForm} />
       </>
     );
   }

@@ -7,12 +7,12 @@ import { useSingleFlight } from '../hooks/useSingleFlight';
 /** Returns a single-flight submit function. If `save` rejects, a toast says so and the input stays. */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
-  save: (values: Output) => unknown
+  saveValues: (values: Output) => unknown
 ): () => Promise<void> {
   const t = useTranslation(commonMessages);
-  const [submit] = useSingleFlight(
-    () => form.handleSubmit((values) => save(values))(),
+  const [submitForm] = useSingleFlight(
+    () => form.handleSubmit((values) => saveValues(values))(),
     t('saveFailed')
   );
-  return submit;
+  return submitForm;
 }

@@ -12,7 +12,7 @@ import { useToast } from '../Toast/useToast';
 export function useSingleFlight<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => unknown,
   errorMessage?: string
-): [run: (...parameters: Parameters) => Promise<void>, isPending: boolean] {
+): [runAction: (...parameters: Parameters) => Promise<void>, isPending: boolean] {
   const t = useTranslation(commonMessages);
   const { crashReporter } = useServices();
   const { showError } = useToast();
@@ -20,7 +20,7 @@ export function useSingleFlight<Parameters extends unknown[]>(
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
-  async function run(...parameters: Parameters) {
+  async function runAction(...parameters: Parameters) {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     try {
@@ -38,5 +38,5 @@ export function useSingleFlight<Parameters extends unknown[]>(
     }
   }
 
-  return [run, isPending];
+  return [runAction, isPending];
 }

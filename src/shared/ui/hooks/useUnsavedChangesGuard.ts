@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { confirmDiscard } from '../ConfirmDialog/confirm';
+import { confirmDiscard } from '../ConfirmDialog/requestConfirmation';
 
 /**
  * Asks before the screen is removed while `isDirty`. Returns a function that disables the guard,

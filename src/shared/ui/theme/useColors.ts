@@ -5,7 +5,7 @@ import colors from './colors.json';
 export type Colors = typeof colors.light;
 export type ColorName = keyof Colors;
 
-/** The colours that have a container colour to stand on. */
+/** The colours that have a matching container colour. */
 export type Tone = 'primary' | 'danger' | 'warning' | 'info' | 'secondary';
 
 export function useIsDark(): boolean {

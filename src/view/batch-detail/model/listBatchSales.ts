@@ -8,7 +8,7 @@ export interface BatchSale {
   returnedMilli: number;
 }
 
-/** Returns each bill among one batch's `movements`, in their order, with what came back on it. */
+/** Returns each bill among one batch's `movements`, in their order, with its returned quantity. */
 export function listBatchSales(movements: readonly BatchMovement[]): BatchSale[] {
   const returnsByBillId = groupItems(movements, ({ record }) =>
     record.type === 'salesReturn' ? record.billId : null

@@ -6,7 +6,7 @@ import { updateShop } from '~/entity/shop';
 import { ApiError, type ApiErrorCode } from '~/shared/api';
 import { commonMessages, useTranslation } from '~/shared/i18n';
 import { useServices } from '~/shared/services';
-import { confirm, useToast } from '~/shared/ui';
+import { requestConfirmation, useToast } from '~/shared/ui';
 
 import { messages } from '../locales';
 
@@ -50,7 +50,7 @@ export function useImageActions(kind: ImageKind) {
 
   async function removeImage() {
     setErrorKey(null);
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`${kind}Remove`),
       message: t('removeMessage'),
       confirmLabel: translateCommon('remove'),

@@ -38,7 +38,7 @@ export function useImportFile(kind: ImportKind) {
 
   async function previewTable(name: string, readTable: () => ImportTable | Promise<ImportTable>) {
     const previewedFile = await runTask(t('checking'), async (task) => {
-      // Lets the progress dialog appear before the file is parsed.
+      // Yields so that the progress dialog renders before the file is parsed.
       await yieldToEventLoop();
       const table = await readTable();
       const isMapped = listMissingFields(table).length === 0;

@@ -6,7 +6,7 @@ import { addCalendarMonths, type CalendarDate } from '~/shared/lib';
 
 import { messages } from '../locales';
 
-const SAMPLE_GOODS = [
+const SAMPLE_PRODUCTS = [
   {
     nameKey: 'sampleFertilizer',
     hsn: '3102',
@@ -35,7 +35,7 @@ export function createSampleBill(
 ): PrintedBill {
   const t = createTranslator(messages, language);
   const billType = canIssueGstBill(shop) ? 'GST' : 'NON_GST';
-  const goods = SAMPLE_GOODS.map(({ nameKey, gstRate, ...fields }) => ({
+  const sampleLines = SAMPLE_PRODUCTS.map(({ nameKey, gstRate, ...fields }) => ({
     ...fields,
     productId: '',
     batchId: '',
@@ -49,7 +49,12 @@ export function createSampleBill(
   }));
   const { isRoundOffEnabled, stateCode } = shop;
   const terms = { billType, isInterState: false } as const;
-  const totals = computeBillTotals({ ...terms, isRoundOffEnabled, discountPaise: 0, lines: goods });
+  const totals = computeBillTotals({
+    ...terms,
+    isRoundOffEnabled,
+    discountPaise: 0,
+    lines: sampleLines,
+  });
   return {
     ...terms,
     ...totals,
@@ -64,6 +69,6 @@ export function createSampleBill(
       address: null,
       stateCode,
     },
-    lines: goods.map((line, index) => ({ ...line, ...totals.lines[index] }) as BillLine),
+    lines: sampleLines.map((line, index) => ({ ...line, ...totals.lines[index] }) as BillLine),
   };
 }

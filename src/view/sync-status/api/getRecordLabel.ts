@@ -2,7 +2,7 @@ import type { SyncRecord } from '~/shared/api';
 import { formatMoney } from '~/shared/lib';
 import type { ShopStore } from '~/shared/storage/core';
 
-/** Returns what tells `record` apart from others of its type: a number, name or amount. */
+/** Returns the label of `record`: a number, name or amount. */
 export function getRecordLabel(store: ShopStore, record: SyncRecord): string | null {
   if ('number' in record) return record.number;
   if ('name' in record) return record.name;

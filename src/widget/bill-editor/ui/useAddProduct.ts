@@ -5,7 +5,7 @@ import type { ProductStock } from '~/entity/product';
 import { useLanguage, useTranslation } from '~/shared/i18n';
 import { MAX_BILL_LINE_COUNT } from '~/shared/lib';
 import { useServices } from '~/shared/services';
-import { confirm, useToast } from '~/shared/ui';
+import { requestConfirmation, useToast } from '~/shared/ui';
 
 import { messages } from '../locales';
 import { describeBillIssue } from '../model/describeIssue';
@@ -23,7 +23,9 @@ export function useAddProduct(editor: DraftEditor): (stock: ProductStock) => voi
       name: product.name,
     });
     if (!editor.store.isOwner) return showError(message);
-    if (await confirm({ title: t('noStockTitle'), message, confirmLabel: t('addStock') })) {
+    if (
+      await requestConfirmation({ title: t('noStockTitle'), message, confirmLabel: t('addStock') })
+    ) {
       router.navigate(`/products/${product.id}/add-stock`);
     }
   }

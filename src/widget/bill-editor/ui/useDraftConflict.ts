@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { commonMessages, createTranslator, getLanguage } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
-import { confirm } from '~/shared/ui';
+import { requestConfirmation } from '~/shared/ui';
 
 import { messages } from '../locales';
 import type { OpenedEditor } from '../api/openEditor';
@@ -12,7 +12,7 @@ async function resolveConflict({ editor, conflictingDraft }: OpenedEditor): Prom
   const t = createTranslator(messages, getLanguage());
   const { sale, totals } = editor.evaluation;
   const name = sale.buyer?.name ?? createTranslator(commonMessages, getLanguage())('walkIn');
-  const isConfirmed = await confirm({
+  const isConfirmed = await requestConfirmation({
     title: t('conflictTitle'),
     message: t('conflictMessage', { name, amount: formatMoney(totals.totalPaise) }),
     confirmLabel: t('startNewBill'),

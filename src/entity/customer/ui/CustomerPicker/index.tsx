@@ -48,7 +48,7 @@ export function CustomerPicker({ onSelect, onSelectWalkIn, order = 'name' }: Cus
       onPress={onSelectWalkIn}
     />
   );
-  // Matches come first during a search, because the keyboard leaves room for few rows.
+  // Matches come first during a search, because few rows fit above the keyboard.
   const hasSearchResults = query !== '' && matches.length > 0;
 
   return (

@@ -16,15 +16,15 @@ interface NewCustomerSheetProps {
 
 export function NewCustomerSheet({ query, onSaved, onClose }: NewCustomerSheetProps) {
   const t = useTranslation(messages);
-  const { form, save } = useCustomerForm(parseCustomerQuery(query));
-  const submit = useFormSubmit(form, async (values) => onSaved(await save(values)));
+  const { form, saveForm } = useCustomerForm(parseCustomerQuery(query));
+  const submitForm = useFormSubmit(form, async (values) => onSaved(await saveForm(values)));
   return (
     <Sheet
       isOpen
       isDirty={form.formState.isDirty}
       onClose={onClose}
       title={t('newCustomer')}
-      footer={<Button label={t('saveCustomer')} onPress={submit} />}>
+      footer={<Button label={t('saveCustomer')} onPress={submitForm} />}>
       <CustomerFields control={form.control} />
     </Sheet>
   );

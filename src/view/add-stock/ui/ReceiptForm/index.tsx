@@ -44,7 +44,7 @@ export function ReceiptForm({ stock }: { stock: ProductStock }) {
     quantity: formatQuantityWithUnit(milli, product.unit),
   });
 
-  const submit = useFormSubmit(form, async (receipt) => {
+  const submitForm = useFormSubmit(form, async (receipt) => {
     await addStock(store, { ...receipt, productId: product.id });
     showSuccess(t('added', createValues(receipt.quantityMilli)));
     disableGuard();
@@ -56,7 +56,7 @@ export function ReceiptForm({ stock }: { stock: ProductStock }) {
       {isFirstStock && (
         <Button variant="secondary" label={t('later')} className="flex-1" onPress={goBack} />
       )}
-      <Button label={translateBatch('addStock')} className="flex-[2]" onPress={submit} />
+      <Button label={translateBatch('addStock')} className="flex-[2]" onPress={submitForm} />
     </View>
   );
   return (
@@ -104,7 +104,7 @@ export function ReceiptForm({ stock }: { stock: ProductStock }) {
             kind="code"
             label={t('invoiceNumber')}
             isOptional
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
         </MoreDetails>
       </View>

@@ -4,7 +4,14 @@ import { View } from 'react-native';
 import { useActiveShop } from '~/entity/auth';
 import { removeMailAddress } from '~/entity/backup';
 import { commonMessages, useTranslation } from '~/shared/i18n';
-import { confirm, IconButton, IconTile, ListRow, SectionHeader, useToast } from '~/shared/ui';
+import {
+  requestConfirmation,
+  IconButton,
+  IconTile,
+  ListRow,
+  SectionHeader,
+  useToast,
+} from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { MailAddressSheet } from '../MailAddressSheet';
@@ -22,7 +29,7 @@ export function MailAddressSection({ address, onChanged }: MailAddressSectionPro
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmRemoval(removedAddress: string) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('removeAddress'),
       message: t('removeMessage', { address: removedAddress }),
       confirmLabel: translateCommon('remove'),

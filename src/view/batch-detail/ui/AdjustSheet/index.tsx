@@ -49,7 +49,7 @@ export function AdjustSheet({ product, batch, onClose }: BatchProps & { onClose:
   const { control, formState } = form;
   const [reason, quantityText] = useWatch({ control, name: ['reason', 'quantityMilli'] });
 
-  const submit = useFormSubmit(form, async (adjustment) => {
+  const submitForm = useFormSubmit(form, async (adjustment) => {
     await adjustStock(store, batch.id, adjustment);
     showSuccess(t('adjusted'));
     onClose();
@@ -69,7 +69,7 @@ export function AdjustSheet({ product, batch, onClose }: BatchProps & { onClose:
       isDirty={formState.isDirty}
       title={t('adjust')}
       subtitle={`${translateBatch('inStock')}: ${stockText}`}
-      footer={<Button label={translateCommon('save')} onPress={submit} />}>
+      footer={<Button label={translateCommon('save')} onPress={submitForm} />}>
       <View>
         <Field label={t('reason')}>
           <View role="radiogroup" aria-label={t('reason')} className="flex-row flex-wrap gap-x-2">
@@ -99,7 +99,7 @@ export function AdjustSheet({ product, batch, onClose }: BatchProps & { onClose:
           name="note"
           label={t('note')}
           isOptional
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
       </View>
     </Sheet>

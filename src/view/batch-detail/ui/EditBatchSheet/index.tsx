@@ -30,7 +30,7 @@ export function EditBatchSheet({ product, batch, onClose }: BatchProps & { onClo
   });
   const form = useZodForm(schema, createBatchInput(batch));
 
-  const submit = useFormSubmit(form, async (fields) => {
+  const submitForm = useFormSubmit(form, async (fields) => {
     await updateBatch(store, batch.id, fields);
     showSuccess(translateCommon('saved'));
     onClose();
@@ -43,7 +43,7 @@ export function EditBatchSheet({ product, batch, onClose }: BatchProps & { onClo
       isDirty={form.formState.isDirty}
       title={t('edit')}
       subtitle={product.name}
-      footer={<Button label={translateCommon('save')} onPress={submit} />}>
+      footer={<Button label={translateCommon('save')} onPress={submitForm} />}>
       <View>
         <FormTextField
           control={form.control}

@@ -6,7 +6,7 @@ import { Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
-/** Says who made the bill, and when it was entered. */
+/** Shows the bill's author and entry time. */
 export function BillOrigin({ bill }: { bill: BillRecord }) {
   const t = useTranslation(messages);
   const language = useLanguage();

@@ -2,7 +2,7 @@ import { deleteCategory, getCategoryName } from '~/entity/product';
 import type { CategoryRecord } from '~/shared/api';
 import { commonMessages, useLanguage, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { Button, confirm, useToast } from '~/shared/ui';
+import { Button, requestConfirmation, useToast } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
@@ -19,7 +19,7 @@ export function DeleteButton({ category, onDeleted }: DeleteButtonProps) {
   const { showSuccess } = useToast();
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('deleteTitle', { name: getCategoryName(category, language) }),
       message: t('deleteMessage'),
       confirmLabel: label,

@@ -46,7 +46,7 @@ export function CategorySheet({ category, onClose }: CategorySheetProps) {
   );
   const form = useZodForm(z.object({ name: nameSchema }), { name: initialName });
 
-  const submit = useFormSubmit(form, async ({ name }) => {
+  const submitForm = useFormSubmit(form, async ({ name }) => {
     // Saving an unchanged default name would stop it from following the language.
     if (name !== initialName) await saveCategory(store, name, category?.id);
     showSuccess(translateCommon('saved'));
@@ -62,7 +62,7 @@ export function CategorySheet({ category, onClose }: CategorySheetProps) {
       footer={
         <View className="flex-row gap-3">
           {category && !hasProducts && <DeleteButton category={category} onDeleted={onClose} />}
-          <Button label={translateCommon('save')} className="flex-1" onPress={submit} />
+          <Button label={translateCommon('save')} className="flex-1" onPress={submitForm} />
         </View>
       }>
       <FormTextField
@@ -73,7 +73,7 @@ export function CategorySheet({ category, onClose }: CategorySheetProps) {
         placeholder={t('placeholder')}
         hint={hasProducts ? t('inUse') : undefined}
         autoFocus={!category}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

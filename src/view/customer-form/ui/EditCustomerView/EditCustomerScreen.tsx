@@ -13,7 +13,7 @@ import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import {
   Button,
-  confirm,
+  requestConfirmation,
   IconButton,
   Screen,
   useFormSubmit,
@@ -30,17 +30,17 @@ export function EditCustomerScreen({ customer }: { customer: CustomerRecord }) {
   const store = useShopStore();
   const goBack = useGoBack();
   const { showSuccess } = useToast();
-  const { form, save } = useCustomerForm(customer);
+  const { form, saveForm } = useCustomerForm(customer);
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
-  const submit = useFormSubmit(form, async (values) => {
-    await save(values);
+  const submitForm = useFormSubmit(form, async (values) => {
+    await saveForm(values);
     disableGuard();
     goBack();
   });
 
   async function confirmRemoval() {
     const action = hasCustomerHistory(store, customer.id) ? 'archive' : 'delete';
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`${action}Title`, { name: customer.name }),
       message: t(`${action}Message`),
       confirmLabel: t(action),
@@ -66,7 +66,7 @@ export function EditCustomerScreen({ customer }: { customer: CustomerRecord }) {
     <Screen
       title={t('editTitle')}
       actions={removeButton}
-      footer={<Button label={translateCustomer('saveCustomer')} onPress={submit} />}>
+      footer={<Button label={translateCustomer('saveCustomer')} onPress={submitForm} />}>
       <CustomerFields control={form.control} customerId={customer.id} />
     </Screen>
   );

@@ -12,15 +12,17 @@ import { Button, Screen, useFormSubmit, useUnsavedChangesGuard } from '~/shared/
 export function NewCustomerView() {
   const t = useTranslation(customerMessages);
   const { query = '' } = useLocalSearchParams<{ query?: string }>();
-  const { form, save } = useCustomerForm(parseCustomerQuery(query));
+  const { form, saveForm } = useCustomerForm(parseCustomerQuery(query));
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
-  const submit = useFormSubmit(form, async (values) => {
-    const { id } = await save(values);
+  const submitForm = useFormSubmit(form, async (values) => {
+    const { id } = await saveForm(values);
     disableGuard();
     router.replace(`/customers/${id}`);
   });
   return (
-    <Screen title={t('newCustomer')} footer={<Button label={t('saveCustomer')} onPress={submit} />}>
+    <Screen
+      title={t('newCustomer')}
+      footer={<Button label={t('saveCustomer')} onPress={submitForm} />}>
       <CustomerFields control={form.control} />
     </Screen>
   );

@@ -8,7 +8,7 @@ import { Badge, ListRow, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
-/** Returns the values as they were read, so that the user can spot a misread column. */
+/** Returns the values as they were read, so that the user can detect a wrong column mapping. */
 function describeValues(values: ImportRow['values'], language: Language) {
   if ('openingBalancePaise' in values) {
     const details = [values.village, values.phone && formatPhone(values.phone)];

@@ -3,7 +3,7 @@ import { findMember, getMemberName, revokeDevice } from '~/entity/member';
 import type { Device } from '~/shared/api';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { joinDetails } from '~/shared/lib';
-import { Avatar, Badge, confirm, IconButton, ListRow, useToast } from '~/shared/ui';
+import { Avatar, Badge, requestConfirmation, IconButton, ListRow, useToast } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
@@ -21,7 +21,7 @@ export function DeviceRow({ device, onRevoked }: DeviceRowProps) {
   const { letter, lastSyncAt } = device;
 
   async function confirmSignOut() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('signOutTitle', { letter }),
       message: t('signOutMessage'),
       confirmLabel: t('signOut'),

@@ -7,7 +7,7 @@ import { Notice } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
-/** Says when this phone's data may differ from the shop's. */
+/** Warns while the device is offline or has unsent records. */
 export function SyncWarning() {
   const t = useTranslation(messages);
   const { isOnline } = useSyncStatus();

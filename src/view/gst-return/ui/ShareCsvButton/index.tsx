@@ -2,7 +2,7 @@ import type { Report } from '~/entity/report';
 import { useTranslation } from '~/shared/i18n';
 import { yieldToEventLoop } from '~/shared/lib';
 import { useServices } from '~/shared/services';
-import { Button, confirm } from '~/shared/ui';
+import { Button, requestConfirmation } from '~/shared/ui';
 import { writeCsvFiles } from '~/widget/report-share';
 
 import { messages } from '../../locales';
@@ -19,13 +19,13 @@ export function ShareCsvButton({ report, problemCount }: ShareCsvButtonProps) {
   async function shareFiles() {
     const isConfirmed =
       problemCount === 0 ||
-      (await confirm({
+      (await requestConfirmation({
         title: t('confirmTitle'),
         message: t('confirmMessage', { count: problemCount }),
         confirmLabel: t('confirmLabel'),
       }));
     if (!isConfirmed) return;
-    // Lets the spinner render before the files are computed.
+    // Yields so that the spinner renders before the files are computed.
     await yieldToEventLoop();
     await share.shareFiles(await writeCsvFiles(files, report.fileName, report.tables));
   }

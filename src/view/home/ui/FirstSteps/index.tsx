@@ -7,7 +7,7 @@ import { Button, IconTile, ListRow, Notice, Text } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
-/** Leads an empty shop to its first product and its first bill. */
+/** The checklist of an empty shop: first product, first stock and first bill. */
 export function FirstSteps() {
   const t = useTranslation(messages);
   const { catalogue, isOwner, shop } = useShopStore();

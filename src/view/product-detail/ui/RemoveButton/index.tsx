@@ -2,7 +2,7 @@ import { isProductBilled, removeProduct } from '~/entity/product';
 import type { ProductRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { Button, confirm, useGoBack, useToast } from '~/shared/ui';
+import { Button, requestConfirmation, useGoBack, useToast } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
@@ -14,7 +14,7 @@ export function RemoveButton({ product }: { product: ProductRecord }) {
   const action = isProductBilled(store, product.id) ? 'archive' : 'delete';
 
   async function confirmRemoval() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t(`${action}Title`, { name: product.name }),
       message: t(`${action}Message`),
       confirmLabel: t(action),

@@ -17,7 +17,7 @@ export function EditProductView() {
         <ProductForm
           productId={productId}
           initialInput={createProductInput(product)}
-          save={(fields) => saveProduct(store, fields, productId)}
+          saveFields={(fields) => saveProduct(store, fields, productId)}
           onSaved={goBack}
         />
       )}

@@ -30,7 +30,7 @@ export function NewProductView() {
   return (
     <ProductForm
       initialInput={createBlankInput(query.data)}
-      save={addProduct}
+      saveFields={addProduct}
       onSaved={(productId) => router.replace(`/products/${productId}/add-stock`)}
     />
   );

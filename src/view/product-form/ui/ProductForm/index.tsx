@@ -24,11 +24,11 @@ interface ProductFormProps {
   productId?: string;
   initialInput: ProductInput;
   /** Resolves to the product's id. */
-  save: (fields: ProductFields) => Promise<string>;
+  saveFields: (fields: ProductFields) => Promise<string>;
   onSaved: (productId: string) => void;
 }
 
-export function ProductForm({ productId, initialInput, save, onSaved }: ProductFormProps) {
+export function ProductForm({ productId, initialInput, saveFields, onSaved }: ProductFormProps) {
   const t = useTranslation(messages);
   const translateCommon = useTranslation(commonMessages);
   const { formatUnit } = useFormatter();
@@ -40,14 +40,14 @@ export function ProductForm({ productId, initialInput, save, onSaved }: ProductF
   const unit = useWatch({ control, name: 'unit' });
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submit = useFormSubmit(form, async (fields) => {
+  const submitForm = useFormSubmit(form, async (fields) => {
     // Two offline devices can add the same product, which must not block other edits.
     const isRenamed = fields.name !== initialInput.name;
     if (isRenamed && hasDuplicateProduct(store, fields, productId)) {
       form.setError('name', { message: t('duplicateName') }, { shouldFocus: true });
       return;
     }
-    const savedId = await save(fields);
+    const savedId = await saveFields(fields);
     showSuccess(translateCommon('saved'));
     disableGuard();
     onSaved(savedId);
@@ -57,7 +57,10 @@ export function ProductForm({ productId, initialInput, save, onSaved }: ProductF
     <Screen
       title={t(isNew ? 'newTitle' : 'editTitle')}
       footer={
-        <Button label={isNew ? t('saveAndAddStock') : translateCommon('save')} onPress={submit} />
+        <Button
+          label={isNew ? t('saveAndAddStock') : translateCommon('save')}
+          onPress={submitForm}
+        />
       }>
       <View>
         <FormTextField
@@ -94,7 +97,7 @@ export function ProductForm({ productId, initialInput, save, onSaved }: ProductF
           kind="name"
           label={t('manufacturer')}
           isOptional
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
       </View>
     </Screen>

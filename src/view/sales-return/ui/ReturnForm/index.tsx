@@ -8,7 +8,7 @@ import { formatMoney, formatQuantity } from '~/shared/lib';
 import { useShopStore } from '~/shared/storage';
 import {
   Button,
-  confirm,
+  requestConfirmation,
   ListRow,
   Screen,
   SectionHeader,
@@ -42,8 +42,8 @@ export function ReturnForm({ details }: { details: BillDetails }) {
   const hasErrors = lines.some((line) => line.error !== null);
   const disableGuard = useUnsavedChangesGuard(hasLines);
 
-  const [submit] = useSingleFlight(async () => {
-    const isConfirmed = await confirm({
+  const [submitForm] = useSingleFlight(async () => {
+    const isConfirmed = await requestConfirmation({
       title: t('confirmTitle', { amount: formatMoney(totals.totalPaise) }),
       message:
         refundPaise > 0
@@ -69,7 +69,9 @@ export function ReturnForm({ details }: { details: BillDetails }) {
   return (
     <Screen
       title={t('title')}
-      footer={<Button label={t('save')} isDisabled={!hasLines || hasErrors} onPress={submit} />}>
+      footer={
+        <Button label={t('save')} isDisabled={!hasLines || hasErrors} onPress={submitForm} />
+      }>
       <ListRow
         leading={<BuyerAvatar name={bill.buyer?.name} />}
         title={bill.buyer?.name ?? translateCommon('walkIn')}

@@ -1,7 +1,7 @@
 import { useAuthController } from '~/entity/auth';
 import { useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { Button, confirm } from '~/shared/ui';
+import { Button, requestConfirmation } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
@@ -12,7 +12,7 @@ export function SignOutButton() {
 
   async function signOut() {
     const count = outbox.unsentCount;
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('signOutTitle'),
       message: count > 0 ? t('signOutUnsent', { count }) : t('signOutMessage'),
       confirmLabel: t('signOut'),

@@ -30,7 +30,7 @@ export function ShopDetailsView() {
   const { control } = form;
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submit = useFormSubmit(form, async (details) => {
+  const submitForm = useFormSubmit(form, async (details) => {
     await updateShop(store, details);
     showSuccess(translateCommon('saved'));
     disableGuard();
@@ -42,7 +42,9 @@ export function ShopDetailsView() {
   }
 
   return (
-    <Screen title={t('title')} footer={<Button label={translateCommon('save')} onPress={submit} />}>
+    <Screen
+      title={t('title')}
+      footer={<Button label={translateCommon('save')} onPress={submitForm} />}>
       <Notice tone="secondary" message={t('intro')} />
       <View>
         <FormProvider {...form}>

@@ -35,7 +35,7 @@ export function ShopSetupView() {
   const form = useShopSetupForm(state.status === 'needsShop' ? state.phone : '');
   const { isDirty } = form.formState;
 
-  const submit = useFormSubmit(form, async (details) => {
+  const submitForm = useFormSubmit(form, async (details) => {
     try {
       await controller.createShop(details);
     } catch (error) {
@@ -54,7 +54,7 @@ export function ShopSetupView() {
     <Screen
       title={t('title')}
       onBack={() => void leaveSetup()}
-      footer={<Button label={t('submit')} onPress={submit} />}>
+      footer={<Button label={t('submit')} onPress={submitForm} />}>
       <Text color="secondary">{t('intro')}</Text>
       <View>
         <FormProvider {...form}>

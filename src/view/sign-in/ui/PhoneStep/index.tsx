@@ -29,7 +29,7 @@ export function PhoneStep({ flow }: { flow: SignInFlow }) {
   const language = useLanguage();
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const form = useZodForm(schema, { phone: flow.lastPhone ? formatPhone(flow.lastPhone) : '' });
-  const submit = useFormSubmit(form, ({ phone }) => flow.requestCode(phone));
+  const submitForm = useFormSubmit(form, ({ phone }) => flow.requestCode(phone));
   return (
     <Screen
       hasBackButton={false}
@@ -43,7 +43,11 @@ export function PhoneStep({ flow }: { flow: SignInFlow }) {
         />
       }
       footer={
-        <Button label={t('sendCode')} isLoading={form.formState.isSubmitting} onPress={submit} />
+        <Button
+          label={t('sendCode')}
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
       }>
       <Logo size={56} />
       <View>
@@ -61,7 +65,7 @@ export function PhoneStep({ flow }: { flow: SignInFlow }) {
         label={t('phone')}
         hint={t('staffHint')}
         autoComplete="tel"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <LanguageSheet isOpen={isLanguageSheetOpen} onClose={() => setIsLanguageSheetOpen(false)} />
     </Screen>

@@ -28,7 +28,7 @@ export function AddStaffSheet({ onClose }: { onClose: () => void }) {
   const { showSuccess } = useToast();
   const form = useZodForm(schema, { phone: '', name: '' });
 
-  const submit = useFormSubmit(form, async (values) => {
+  const submitForm = useFormSubmit(form, async (values) => {
     if (store.state.members.some(({ phone, isActive }) => isActive && phone === values.phone)) {
       return form.setError('phone', { message: t('alreadyMember') });
     }
@@ -49,7 +49,7 @@ export function AddStaffSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
       title={t('add')}
       isDirty={form.formState.isDirty}
-      footer={<Button label={translateCommon('save')} onPress={submit} />}>
+      footer={<Button label={translateCommon('save')} onPress={submitForm} />}>
       <View>
         <FormTextField
           control={form.control}
@@ -64,7 +64,7 @@ export function AddStaffSheet({ onClose }: { onClose: () => void }) {
           label={t('name')}
           hint={t('nameHint')}
           isOptional
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
         />
       </View>
     </Sheet>

@@ -3,7 +3,7 @@ import { getMemberName, removeMember } from '~/entity/member';
 import type { Member } from '~/shared/api';
 import { commonMessages, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatPhone } from '~/shared/lib';
-import { Avatar, confirm, IconButton, IconTile, ListRow, useToast } from '~/shared/ui';
+import { Avatar, requestConfirmation, IconButton, IconTile, ListRow, useToast } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
@@ -16,7 +16,7 @@ export function StaffRow({ member }: { member: Member }) {
   const { showSuccess } = useToast();
 
   async function confirmRemoval() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('removeTitle', { name }),
       message: t('removeMessage'),
       confirmLabel: translateCommon('remove'),

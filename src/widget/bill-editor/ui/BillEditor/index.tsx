@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { billMessages } from '~/entity/bill';
 import type { BillRecord } from '~/shared/api';
 import { useTranslation } from '~/shared/i18n';
-import { Button, confirm, Screen } from '~/shared/ui';
+import { Button, requestConfirmation, Screen } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import type { SheetName } from '../../model/editorSheets';
@@ -41,7 +41,7 @@ export function BillEditor({ openedEditor, onSaved }: BillEditorProps) {
   useDraftConflict(openedEditor);
 
   async function confirmClear() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('clearTitle'),
       message: t('clearMessage'),
       confirmLabel: t('clearBill'),

@@ -10,7 +10,7 @@ import { messages } from '../../locales';
 import type { EditorProps } from '../../model/EditorProps';
 import { useEditorState } from '../useEditorState';
 
-/** The fields that most bills leave alone: discount, date, and the buyer's name and address. */
+/** The optional fields: discount, date, and the buyer's name and address. */
 export function BillOptions({ editor, onOpenSheet }: EditorProps) {
   const t = useTranslation(messages);
   const translateBill = useTranslation(billMessages);

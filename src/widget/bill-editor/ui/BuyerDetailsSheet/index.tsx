@@ -40,7 +40,7 @@ export function BuyerDetailsSheet({ editor, onClose }: EditorSheetProps) {
     editor.updateDraft((draft) => ({ ...draft, buyerDetails }));
     onClose();
   }
-  const submit = useFormSubmit(form, applyDetails);
+  const submitForm = useFormSubmit(form, applyDetails);
 
   return (
     <Sheet
@@ -59,7 +59,7 @@ export function BuyerDetailsSheet({ editor, onClose }: EditorSheetProps) {
               onPress={() => applyDetails(null)}
             />
           )}
-          <Button className="flex-1" label={translateCommon('done')} onPress={submit} />
+          <Button className="flex-1" label={translateCommon('done')} onPress={submitForm} />
         </View>
       }>
       <View>

@@ -26,7 +26,7 @@ export function DiscountSheet({ editor, onClose }: EditorSheetProps) {
   const form = useZodForm(z.object({ discountPaise: makeOptional(discountSchema) }), {
     discountPaise: discountPaise > 0 ? formatAmountInput(discountPaise) : '',
   });
-  const submit = useFormSubmit(form, (values) => {
+  const submitForm = useFormSubmit(form, (values) => {
     editor.updateDraft((draft) => ({ ...draft, discountPaise: values.discountPaise ?? 0 }));
     onClose();
   });
@@ -38,7 +38,7 @@ export function DiscountSheet({ editor, onClose }: EditorSheetProps) {
       isDirty={form.formState.isDirty}
       title={translateBill('discount')}
       subtitle={t('discountHint', { amount: formatMoney(grossPaise) })}
-      footer={<Button label={translateCommon('done')} onPress={submit} />}>
+      footer={<Button label={translateCommon('done')} onPress={submitForm} />}>
       <FormTextField
         control={form.control}
         name="discountPaise"
@@ -46,7 +46,7 @@ export function DiscountSheet({ editor, onClose }: EditorSheetProps) {
         label={translateCommon('amount')}
         isLarge
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

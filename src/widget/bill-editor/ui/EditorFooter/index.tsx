@@ -16,7 +16,7 @@ export function EditorFooter(props: SaveDraftProps) {
   const { editor, onOpenSheet } = props;
   const t = useTranslation(messages);
   const today = useToday();
-  // A small phone has no room for the whole footer between the keyboard and the edited line.
+  // On a small screen the whole footer does not fit between the keyboard and the edited line.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { draft, evaluation, phase } = useEditorState(editor, (state) => state);
   const { customer, totals, paiseByMode, duePaise } = evaluation;

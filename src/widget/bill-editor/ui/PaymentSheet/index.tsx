@@ -30,7 +30,7 @@ export function PaymentSheet({ editor, onClose }: EditorSheetProps) {
     splitCashPaise: payment.splitCashPaise === 0 ? '' : formatAmountInput(payment.splitCashPaise),
     upiReference: payment.upiReference ?? '',
   });
-  const submit = useFormSubmit(form, (values) => {
+  const submitForm = useFormSubmit(form, (values) => {
     editor.updateDraft((draft) => ({ ...draft, payment: values }));
     onClose();
   });
@@ -51,7 +51,7 @@ export function PaymentSheet({ editor, onClose }: EditorSheetProps) {
       isDirty={form.formState.isDirty}
       title={t('paidNow')}
       subtitle={t('billTotal', { amount: formatMoney(totals.totalPaise) })}
-      footer={<Button label={translateCommon('done')} onPress={submit} />}>
+      footer={<Button label={translateCommon('done')} onPress={submitForm} />}>
       <SegmentedControl<DraftPayment['mode']>
         accessibilityLabel={t('paymentMode')}
         options={[
@@ -71,7 +71,7 @@ export function PaymentSheet({ editor, onClose }: EditorSheetProps) {
             label={translateCommon('amount')}
             isLarge
             autoFocus={payment.amountPaise === 0}
-            onSubmitEditing={mode === 'cash' ? submit : undefined}
+            onSubmitEditing={mode === 'cash' ? submitForm : undefined}
           />
         )}
         {mode === 'split' && (
@@ -92,7 +92,7 @@ export function PaymentSheet({ editor, onClose }: EditorSheetProps) {
               kind="code"
               label={t('upiReference')}
               isOptional
-              onSubmitEditing={submit}
+              onSubmitEditing={submitForm}
             />
           </View>
         )}

@@ -14,7 +14,7 @@ import { useAddProduct } from '../useAddProduct';
 
 const SUGGESTION_COUNT = 6;
 
-/** Fills an empty bill with the most frequent products, each one tap away. */
+/** Lists the most frequently sold products while the draft has no lines. */
 export function ProductSuggestions({ editor, onOpenSheet }: EditorProps) {
   const t = useTranslation(messages);
   const products = useShopValue(listProductsBySales);

@@ -31,14 +31,14 @@ interface ReasonSheetProps {
 export function ReasonSheet({ title, effect, suggestions, ...props }: ReasonSheetProps) {
   const t = useTranslation(messages);
   const form = useZodForm(schema, { reason: '' });
-  const submit = useFormSubmit(form, ({ reason }) => props.onConfirm(reason));
+  const submitForm = useFormSubmit(form, ({ reason }) => props.onConfirm(reason));
   return (
     <Sheet
       isOpen
       isDirty={form.formState.isDirty}
       onClose={props.onClose}
       title={title}
-      footer={<Button variant="danger" label={props.confirmLabel} onPress={submit} />}>
+      footer={<Button variant="danger" label={props.confirmLabel} onPress={submitForm} />}>
       <Text color="secondary">{effect}</Text>
       <View>
         <FormTextField

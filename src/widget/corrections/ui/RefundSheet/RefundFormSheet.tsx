@@ -42,7 +42,7 @@ export function RefundFormSheet({ source, refundablePaise, onClose }: RefundForm
     mode: 'cash',
   });
   const { field: modeField } = useController({ control: form.control, name: 'mode' });
-  const submit = useFormSubmit(form, async (values) => {
+  const submitForm = useFormSubmit(form, async (values) => {
     await saveRefund(store, source, values);
     showSuccess(t('refundSaved'));
     onClose();
@@ -54,7 +54,7 @@ export function RefundFormSheet({ source, refundablePaise, onClose }: RefundForm
       isDirty={form.formState.isDirty}
       onClose={onClose}
       title={t('refundTitle')}
-      footer={<Button label={t('saveRefund')} onPress={submit} />}>
+      footer={<Button label={t('saveRefund')} onPress={submitForm} />}>
       <View>
         <FormTextField
           isLarge

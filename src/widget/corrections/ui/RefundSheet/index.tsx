@@ -10,7 +10,7 @@ interface RefundProps extends RefundSource {
   onClose: () => void;
 }
 
-/** Records money handed back from a customer's or a walk-in bill's unallocated credit. */
+/** Records a refund from a customer's or a walk-in bill's unallocated credit. */
 export function RefundSheet({ isOpen, ...props }: RefundProps & { isOpen: boolean }) {
   return isOpen ? <OpenRefundSheet {...props} /> : null;
 }

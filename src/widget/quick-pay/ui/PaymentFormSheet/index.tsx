@@ -30,7 +30,7 @@ export function PaymentFormSheet({ customer, onSaved, onClose }: PaymentFormShee
   const t = useTranslation(messages);
   const store = useShopStore();
   const language = useLanguage();
-  const { form, submit, amountPaise, mode, date } = usePaymentForm(customer.id, onSaved);
+  const { form, submitForm, amountPaise, mode, date } = usePaymentForm(customer.id, onSaved);
   const outstandingPaise = getOutstanding(store, customer.id);
 
   function setAmount(paise: number) {
@@ -46,7 +46,7 @@ export function PaymentFormSheet({ customer, onSaved, onClose }: PaymentFormShee
       )}
       <Button
         label={amountPaise > 0 ? t('saveAmount', { amount: formatMoney(amountPaise) }) : t('save')}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

@@ -24,12 +24,12 @@ export function usePaymentForm(customerId: string, onSaved: (payment: SavedPayme
     name: ['amountPaise', 'mode', 'date'],
   });
 
-  const submit = useFormSubmit(form, async (values) => {
+  const submitForm = useFormSubmit(form, async (values) => {
     const payment = { ...values, customerId, date: values.date ?? store.getToday() };
     const id = await savePayment(store, payment);
     haptics.playFeedback('success');
     onSaved({ id, ...payment });
   });
 
-  return { form, submit, mode, amountPaise: parseAmount(amountText) ?? 0, date: date ?? today };
+  return { form, submitForm, mode, amountPaise: parseAmount(amountText) ?? 0, date: date ?? today };
 }

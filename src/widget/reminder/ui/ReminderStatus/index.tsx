@@ -5,7 +5,7 @@ import { Text, useToday } from '~/shared/ui';
 import { messages } from '../../locales';
 import { useReminderDates } from '../useReminderDates';
 
-/** Says when the customer was last reminded, or why no reminder can be sent. */
+/** Shows the date of the last reminder, or that the customer has no phone number. */
 export function ReminderStatus({ customer }: { customer: CustomerRecord }) {
   const t = useTranslation(messages);
   const today = useToday();

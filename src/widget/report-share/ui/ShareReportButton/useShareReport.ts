@@ -22,7 +22,7 @@ export function useShareReport(createReport: CreateReport | undefined) {
   const { showError } = useToast();
 
   async function shareReport(format: ReportFormat) {
-    // Lets the spinner render before the file is computed.
+    // Yields so that the spinner renders before the file is computed.
     await yieldToEventLoop();
     const report = await createReport?.(language);
     if (!report) return;

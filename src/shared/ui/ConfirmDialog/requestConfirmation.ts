@@ -22,22 +22,22 @@ export const useConfirmStore = create<{ request: ConfirmRequest | null }>(() => 
   request: null,
 }));
 
-export function answerConfirm(isConfirmed: boolean): void {
+export function resolveConfirmation(isConfirmed: boolean): void {
   const { request } = useConfirmStore.getState();
   useConfirmStore.setState({ request: null });
   request?.resolve(isConfirmed);
 }
 
 /** Shows a dialog and resolves with the answer. An earlier unanswered call resolves with false. */
-export function confirm(options: ConfirmOptions): Promise<boolean> {
-  answerConfirm(false);
+export function requestConfirmation(options: ConfirmOptions): Promise<boolean> {
+  resolveConfirmation(false);
   Keyboard.dismiss();
   return new Promise((resolve) => useConfirmStore.setState({ request: { ...options, resolve } }));
 }
 
 export function confirmDiscard(): Promise<boolean> {
   const t = createTranslator(messages, getLanguage());
-  return confirm({
+  return requestConfirmation({
     title: t('discardTitle'),
     message: t('discardMessage'),
     confirmLabel: t('discard'),
