@@ -9,3 +9,7 @@ def get_current_time() -> datetime:
 
 def to_epoch_milliseconds(time: datetime) -> int:
     return int(time.timestamp() * 1000)
+
+
+def get_epoch_milliseconds() -> int:
+    return to_epoch_milliseconds(get_current_time())

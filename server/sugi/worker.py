@@ -27,7 +27,7 @@ app.conf.update(
     timezone="Asia/Kolkata",
     broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
     broker_connection_max_retries=None,
-    # The task of a worker that dies is delivered again. Every task is safe to repeat.
+    # The task of a worker that crashes is delivered again. Every task is safe to repeat.
     task_acks_late=True,
     worker_prefetch_multiplier=1,
     beat_schedule_filename=str(settings.storage_directory / "celerybeat-schedule"),

@@ -1,4 +1,4 @@
-"""Fixtures. A run has one throwaway database and one app; each test creates its own shops."""
+"""Fixtures. A run has one temporary database and one app; each test creates its own shops."""
 
 from collections.abc import Iterator
 

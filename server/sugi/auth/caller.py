@@ -50,7 +50,7 @@ def build_caller(claims: AccessClaims, row: AnyRow | None) -> Caller:
     its `token_version`. A database restore lowers that version, so an increment can reach the
     version of an earlier token; `is_active` and `member_id` then decide.
     """
-    # Both happen after a database restore. The phone keeps its data on invalid_token.
+    # A database restore causes both cases. The phone keeps its data on invalid_token.
     if row is None or claims.token_version > row.token_version:
         raise ApiError(ErrorCode.INVALID_TOKEN, "The token's device is unknown.")
     is_current = (claims.token_version, claims.member_id) == (row.token_version, row.member_id)

@@ -46,7 +46,7 @@ async def send_code(
     latest_row = await lock_latest_code(session, recipient)
     if latest_row is not None and not latest_row.is_used:
         resend_time = latest_row.created_at + timedelta(seconds=settings.otp_resend_after_seconds)
-        refuse_before(resend_time, ErrorCode.RESEND_TOO_SOON)
+        check_request_time(resend_time, ErrorCode.RESEND_TOO_SOON)
 
     code = f"{secrets.randbelow(1_000_000):06d}"
     row = OtpCodeRow(
@@ -115,10 +115,10 @@ async def check_hourly_limit(
         .limit(1)
     )
     if oldest_counted_time is not None:
-        refuse_before(oldest_counted_time + RATE_LIMIT_WINDOW, ErrorCode.RATE_LIMITED)
+        check_request_time(oldest_counted_time + RATE_LIMIT_WINDOW, ErrorCode.RATE_LIMITED)
 
 
-def refuse_before(allowed_time: datetime, error_code: ErrorCode) -> None:
+def check_request_time(allowed_time: datetime, error_code: ErrorCode) -> None:
     remaining_seconds = math.ceil((allowed_time - get_current_time()).total_seconds())
     if remaining_seconds > 0:
         raise ApiError(

@@ -1,4 +1,4 @@
-"""A shop's stored archives. The directory is the only index, so it outlives the database."""
+"""A shop's stored archives. The directory is the only index, so a database loss keeps them."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -47,7 +47,7 @@ def prune_archives(directory: Path, *, recent_count: int, monthly_count: int) ->
     """
     archives = list_archives(directory)
     first_by_month = {archive.month: archive for archive in archives}
-    retained = {*archives[:recent_count], *list(first_by_month.values())[:monthly_count]}
+    retained_archives = {*archives[:recent_count], *list(first_by_month.values())[:monthly_count]}
     for archive in archives:
-        if archive not in retained:
+        if archive not in retained_archives:
             archive.path.unlink(missing_ok=True)

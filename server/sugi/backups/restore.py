@@ -88,7 +88,7 @@ async def restore_shop(
 
 
 async def recreate_shop(session: AsyncSession, manifest: contents.Manifest) -> None:
-    """Staff return as inactive: the owner may have removed them after the archive was written."""
+    """Staff are restored as inactive: the owner may have removed them after the backup."""
     session.add(ShopRow(shop_id=manifest.shop_id))
     await session.flush()
     for member in manifest.members:
@@ -101,7 +101,7 @@ async def recreate_shop(session: AsyncSession, manifest: contents.Manifest) -> N
 
 
 async def delete_records(session: AsyncSession, shop_id: str) -> None:
-    """Mutation ids go too, or the server would ignore the newer edits that phones send again."""
+    """Delete the mutation ids too, or newer edits that phones resend would count as replays."""
     for model in (RecordRow, MutationRow, SumRow):
         await session.execute(delete(model).where(model.shop_id == shop_id))
 

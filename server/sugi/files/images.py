@@ -15,16 +15,16 @@ PNG_SIGNATURE = b"\x89PNG"
 def validate_image(content: bytes) -> None:
     if len(content) > MAX_IMAGE_BYTES:
         raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE, f"The file exceeds {MAX_IMAGE_BYTES} bytes.")
-    too_many_pixels = ApiError(
+    pixel_limit_error = ApiError(
         ErrorCode.PAYLOAD_TOO_LARGE, f"The image exceeds {MAX_PIXEL_COUNT} pixels."
     )
     try:
         with Image.open(BytesIO(content), formats=("PNG", "JPEG")) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
-                raise too_many_pixels
+                raise pixel_limit_error
             image.load()
     except Image.DecompressionBombError as error:
-        raise too_many_pixels from error
+        raise pixel_limit_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(
             ErrorCode.INVALID_IMAGE, "The file is not a complete PNG or JPEG image."

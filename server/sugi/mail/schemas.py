@@ -6,7 +6,7 @@ from sugi.schemas import OtpCode, Schema
 
 
 def require_ascii(address: str) -> str:
-    """Other addresses need the SMTPUTF8 extension on every mail server along the way."""
+    """A non-ASCII address needs the SMTPUTF8 extension on every relay."""
     if not address.isascii():
         raise ValueError("the address has characters outside ASCII")
     return address

@@ -5,7 +5,7 @@ from collections.abc import Mapping, Sequence
 from pydantic_core import to_json
 from sqlalchemy import column, text
 
-from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.clock import get_epoch_milliseconds
 from sugi.database import StatementExecutor
 from sugi.records.base import MutableRecord, RecordKey
 from sugi.records.conflicts import resolve_conflicts
@@ -70,12 +70,12 @@ async def store_records(
         records,
         stored_bodies=stored_bodies,
         stored_mutation_keys=await load_mutation_keys(executor, shop_id, records),
-        server_time=to_epoch_milliseconds(get_current_time()),
+        server_time=get_epoch_milliseconds(),
     )
     if not winners:
         return
 
-    related = await load_related_records(executor, shop_id, winners, stored_bodies)
+    related_records = await load_related_records(executor, shop_id, winners, stored_bodies)
     record_rows = [build_record_row(record) for record in winners.values()]
     mutation_rows = [
         {"mutation_id": record.mutation_id, "record_id": record.id, "record_type": record.type}
@@ -84,7 +84,7 @@ async def store_records(
     ]
     sum_rows = [
         {"subject_id": subject_id, "kind": kind, "delta": delta}
-        for (kind, subject_id), delta in compute_sum_deltas(related, winners).items()
+        for (kind, subject_id), delta in compute_sum_deltas(related_records, winners).items()
     ]
     parameters = {
         "shop_id": shop_id,
@@ -105,17 +105,17 @@ async def load_related_records(
     winners: Mapping[RecordKey, SyncRecord],
     stored_bodies: Mapping[RecordKey, str],
 ) -> dict[RecordKey, SyncRecord]:
-    """Load the `related` argument of `compute_sum_deltas`."""
+    """Load the `related_records` argument of `compute_sum_deltas`."""
     corrected_keys = {key for key in map(get_corrected_key, winners.values()) if key}
-    related = {
+    related_records = {
         key: record_adapter.validate_json(stored_bodies[key])
         for key in corrected_keys.union(winners)
         if key in stored_bodies
     }
     corrected_ids = {record_id for _, record_id in corrected_keys}
     for correction in await load_corrections(executor, shop_id, corrected_ids):
-        related[correction.key] = correction
-    return related
+        related_records[correction.key] = correction
+    return related_records
 
 
 def build_record_row(record: SyncRecord) -> dict[str, object]:

@@ -16,20 +16,20 @@ SumKey: TypeAlias = tuple[str, str]
 
 
 def compute_sum_deltas(
-    related: Mapping[RecordKey, SyncRecord], changed: Mapping[RecordKey, SyncRecord]
+    related_records: Mapping[RecordKey, SyncRecord], changed_records: Mapping[RecordKey, SyncRecord]
 ) -> Counter[SumKey]:
-    """Compute what storing `changed` adds to each sum.
+    """Compute what storing `changed_records` adds to each sum.
 
-    `related` holds the stored records whose terms `changed` can alter: earlier versions, corrected
-    bills and payments, and their other corrections. The rest of the shop's history cancels out.
+    `related_records` holds the stored records whose terms `changed_records` can alter: earlier
+    versions, corrected bills and payments, and their other corrections. All other terms cancel out.
     """
-    deltas = compute_sums({**related, **changed}.values())
-    deltas.subtract(compute_sums(related.values()))
+    deltas = compute_sums({**related_records, **changed_records}.values())
+    deltas.subtract(compute_sums(related_records.values()))
     return deltas
 
 
 def compute_sums(records: Collection[SyncRecord]) -> Counter[SumKey]:
-    annulled_keys = {
+    revoked_keys = {
         get_corrected_key(record)
         for record in records
         if record.type in ("billCancellation", "paymentVoid")
@@ -37,7 +37,7 @@ def compute_sums(records: Collection[SyncRecord]) -> Counter[SumKey]:
     sums: Counter[SumKey] = Counter()
     for record in records:
         # A return counts only while its bill does.
-        if (get_corrected_key(record) or record.key) not in annulled_keys:
+        if (get_corrected_key(record) or record.key) not in revoked_keys:
             for sum_key, value in generate_terms(record):
                 sums[sum_key] += value
     return sums

@@ -1,6 +1,6 @@
 """The records that a new shop starts with."""
 
-from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.clock import get_epoch_milliseconds
 from sugi.database import generate_id
 from sugi.devices.models import DeviceRow
 from sugi.records.schemas import SyncRecord, record_adapter
@@ -29,7 +29,7 @@ def build_initial_records(request: ShopCreateRequest, device: DeviceRow) -> list
         for kind in CATEGORY_KINDS
     ]
     common_fields = {
-        "updatedAt": to_epoch_milliseconds(get_current_time()),
+        "updatedAt": get_epoch_milliseconds(),
         "deviceLetter": device.letter,
         "authorId": device.member_id,
         "isDeleted": False,

@@ -31,7 +31,7 @@ class GammuSmsSender:
         await asyncio.to_thread(self._run_program, INJECT_PROGRAM, arguments, text)
 
     def _check_modem(self) -> None:
-        """Injection succeeds without a daemon, and the user would wait for a code in vain."""
+        """Injection also succeeds without a daemon or a modem, but no SMS is then sent."""
         status = self._run_program(MONITOR_PROGRAM, ["--loops", "1", "--delay", "0"])
         if not re.search(r"^IMEI: \S", status, re.MULTILINE):
             raise SendError("gammu-smsd is running but has not connected to a modem.")

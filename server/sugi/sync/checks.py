@@ -46,12 +46,12 @@ def check_references(
 ) -> Rejections:
     """Resolve references against the stored records and the whole push, in any order."""
     # Of two immutable records with one key, the first is the one that is stored.
-    pushed = {record.key: record for record in reversed(list(records.values()))}
-    known_keys = pushed.keys() | stored_bodies.keys()
+    pushed_by_key = {record.key: record for record in reversed(list(records.values()))}
+    known_keys = pushed_by_key.keys() | stored_bodies.keys()
 
     def get_record(key: RecordKey) -> SyncRecord:
         body = stored_bodies.get(key)
-        return pushed[key] if body is None else record_adapter.validate_json(body)
+        return pushed_by_key[key] if body is None else record_adapter.validate_json(body)
 
     for index, record in records.items():
         target_key = get_target_key(record)

@@ -6,7 +6,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sugi.auth.caller import Caller
-from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.clock import get_epoch_milliseconds
 from sugi.members.service import list_members
 from sugi.records.sums import OUTSTANDING, STOCK
 from sugi.sync.schemas import OutstandingSum, PullResponse, StockSum
@@ -72,7 +72,7 @@ async def render_pull_response(
         latest_cursor=caller.change_counter,
         has_more=has_more,
         sync_epoch=caller.sync_epoch,
-        server_time=to_epoch_milliseconds(get_current_time()),
+        server_time=get_epoch_milliseconds(),
         outstanding_sums=[
             OutstandingSum(customer_id=subject_id, outstanding_paise=value)
             for kind, subject_id, value in sums

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 
 from sugi.auth.caller import authenticate_caller
 from sugi.auth.dependencies import AccessClaimsDependency
-from sugi.clock import get_current_time, to_epoch_milliseconds
+from sugi.clock import get_current_time, get_epoch_milliseconds
 from sugi.dependencies import ResourcesDependency, SessionDependency
 from sugi.devices.service import update_last_sync
 from sugi.errors import ErrorResponse
@@ -25,9 +25,7 @@ async def push_records(
 ) -> PushResponse:
     sync_epoch = await apply_push(resources, claims, body.records)
     resources.change_publisher.queue_changes(claims.shop_id)
-    return PushResponse(
-        sync_epoch=sync_epoch, server_time=to_epoch_milliseconds(get_current_time())
-    )
+    return PushResponse(sync_epoch=sync_epoch, server_time=get_epoch_milliseconds())
 
 
 @router.get("/pull", response_model=PullResponse)

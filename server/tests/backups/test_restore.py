@@ -7,10 +7,11 @@ from sugi.backups.contents import MANIFEST_ENTRY, RECORDS_ENTRY
 from sugi.backups.restore import BATCH_SIZE
 from sugi.cli import main
 from sugi.storage import get_file_directory
-from tests.support import records
 from tests.support.api import get_error, get_json
 from tests.support.catalogue import build_records_by_type
+from tests.support.records import build_customer, build_edit
 from tests.support.shop_state import pull_shop_state
+from tests.support.transactions import build_cancellation
 from tests.support.uploads import encode_image, upload_file
 
 
@@ -69,8 +70,8 @@ def test_a_deleted_shop_whose_owner_has_a_new_shop_is_refused(api, owner, databa
 def test_a_correction_pushed_a_batch_before_its_bill_still_applies(owner, catalogue, back_up):
     bill = catalogue.build_bill(owner)
     # With the 10 stored records, these put the cancellation and the bill in different batches.
-    owner.push_records(*(records.build_customer(owner) for _ in range(BATCH_SIZE - 11)))
-    owner.push_records(records.build_cancellation(owner, bill), bill)
+    owner.push_records(*(build_customer(owner) for _ in range(BATCH_SIZE - 11)))
+    owner.push_records(build_cancellation(owner, bill), bill)
     expected_state = pull_shop_state(owner)
 
     restore_archive(back_up())
@@ -98,7 +99,7 @@ def test_the_epoch_changes(owner, back_up):
 
 def test_an_edit_newer_than_the_archive_can_be_pushed_again(owner, catalogue, back_up):
     path = back_up()
-    edit = records.build_edit(catalogue.customer, village="पाबळ")
+    edit = build_edit(catalogue.customer, village="पाबळ")
     owner.push_records(edit)
     restore_archive(path)
 
@@ -108,9 +109,9 @@ def test_an_edit_newer_than_the_archive_can_be_pushed_again(owner, catalogue, ba
 
 
 def test_an_edit_older_than_the_archive_is_still_a_replay(owner, back_up):
-    future_edit = records.build_customer(owner, updatedAt=2**50)
+    future_edit = build_customer(owner, updatedAt=2**50)
     owner.push_records(future_edit)
-    later_edit = records.build_edit(owner.pull_record(future_edit), village="पाबळ")
+    later_edit = build_edit(owner.pull_record(future_edit), village="पाबळ")
     owner.push_records(later_edit)
     restore_archive(back_up())
 

@@ -7,8 +7,9 @@ from openpyxl import load_workbook
 
 from sugi.backups.spreadsheets.columns import Column
 from sugi.backups.spreadsheets.workbook import write_workbook
-from tests.support import records
 from tests.support.catalogue import build_records_by_type
+from tests.support.records import build_category, build_customer, build_product
+from tests.support.transactions import build_cancellation, build_payment
 
 
 def read_column(archive_path, file_name, column):
@@ -25,7 +26,7 @@ def read_values(archive_path, file_name, column):
     "name", ["रमेश पाटील", "=1+1", "+91 98", "-2", "@SUM(A1)", "007", "mailto:a", "<r>a & b</r>"]
 )
 def test_a_name_stays_text(owner, back_up, name):
-    owner.push_records(records.build_customer(owner, name=name))
+    owner.push_records(build_customer(owner, name=name))
 
     [cell] = read_column(back_up(), "customers.xlsx", Column.CUSTOMER)
 
@@ -33,7 +34,7 @@ def test_a_name_stays_text(owner, back_up, name):
 
 
 def test_balances_are_in_rupees_and_units(owner, catalogue, back_up):
-    payment = records.build_payment(owner, catalogue.customer, amountPaise=20_050)
+    payment = build_payment(owner, catalogue.customer, amountPaise=20_050)
     owner.push_records(catalogue.build_bill(owner), payment)
 
     path = back_up()
@@ -43,8 +44,8 @@ def test_balances_are_in_rupees_and_units(owner, catalogue, back_up):
 
 
 def test_a_product_without_a_batch_is_listed(owner, back_up):
-    category = records.build_category(owner)
-    owner.push_records(category, records.build_product(owner, category))
+    category = build_category(owner)
+    owner.push_records(category, build_product(owner, category))
 
     assert read_values(back_up(), "products.xlsx", Column.RATE) == [100]
 
@@ -73,7 +74,7 @@ def test_bills_are_in_date_order(owner, catalogue, back_up):
 
 def test_a_cancelled_bill_is_marked(owner, catalogue, back_up):
     bill = catalogue.build_bill(owner)
-    owner.push_records(catalogue.build_bill(owner), bill, records.build_cancellation(owner, bill))
+    owner.push_records(catalogue.build_bill(owner), bill, build_cancellation(owner, bill))
 
     assert read_values(back_up(), "bills.xlsx", Column.STATUS) == [None, "रद्द / Cancelled"]
 

@@ -94,7 +94,7 @@ def test_a_push_killed_during_its_write_counts_once(settings, owner, catalogue, 
     assert_each_bill_counts_once(owner, catalogue, bills)
 
 
-def test_a_server_killed_under_load_loses_and_doubles_nothing(settings, owner, catalogue):
+def test_a_server_killed_under_load_loses_and_duplicates_no_record(settings, owner, catalogue):
     with ExitStack() as servers:
         server = servers.enter_context(start_server_process(settings))
         load = PushLoad(replace(owner, client=server.client), catalogue)
@@ -123,7 +123,7 @@ def cluster_owner(cluster, settings, sms_sender, mail_sender):
         yield Api(client, sms_sender).create_shop()
 
 
-def test_postgresql_restarted_under_load_loses_and_doubles_nothing(cluster, cluster_owner):
+def test_postgresql_restarted_under_load_loses_and_duplicates_no_record(cluster, cluster_owner):
     catalogue = push_catalogue(cluster_owner)
     load = PushLoad(cluster_owner, catalogue)
 

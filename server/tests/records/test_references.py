@@ -2,7 +2,7 @@ import pytest
 
 from sugi.database import generate_id
 from tests.support.catalogue import build_records_by_type
-from tests.support.records import build_cancellation, build_payment, build_refund, build_return
+from tests.support.transactions import build_cancellation, build_payment, build_refund, build_return
 
 OTHER_DATE = "2025-01-01"
 

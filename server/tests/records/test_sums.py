@@ -2,12 +2,11 @@ from itertools import permutations
 
 import pytest
 
-from tests.support.records import (
+from tests.support.records import build_edit, build_opening_balance
+from tests.support.transactions import (
     build_bill,
     build_bill_line,
     build_cancellation,
-    build_edit,
-    build_opening_balance,
     build_payment,
     build_refund,
     build_return,
@@ -99,7 +98,7 @@ def test_two_voids_remove_a_payment_once(owner, catalogue, bill):
 
 
 @pytest.mark.parametrize("order", list(permutations(range(3))))
-def test_cancellations_annul_a_bill_and_its_return_in_any_arrival_order(owner, bill, order):
+def test_cancellations_revoke_a_bill_and_its_return_in_any_arrival_order(owner, bill, order):
     corrections = [
         build_return(owner, bill),
         build_cancellation(owner, bill),
@@ -113,7 +112,7 @@ def test_cancellations_annul_a_bill_and_its_return_in_any_arrival_order(owner, b
 
 
 @pytest.mark.parametrize("order", list(permutations(range(3))))
-def test_a_cancellation_annuls_a_bill_in_any_order_within_a_push(owner, catalogue, order):
+def test_a_cancellation_revokes_a_bill_in_any_order_within_a_push(owner, catalogue, order):
     bill = catalogue.build_bill(owner)
     records = [bill, build_return(owner, bill), build_cancellation(owner, bill)]
 

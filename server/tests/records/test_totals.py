@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.records import build_bill, build_bill_line, build_return
+from tests.support.transactions import build_bill, build_bill_line, build_return
 
 UNTAXED_LINE = {"gstRate": 0, "cgstPaise": 0, "sgstPaise": 0, "amountPaise": 60_000}
 INTER_STATE_LINE = {"cgstPaise": 0, "sgstPaise": 0, "igstPaise": 10_800}

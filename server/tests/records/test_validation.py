@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.catalogue import build_records_by_type
-from tests.support.records import build_bill, build_bill_line, build_customer
+from tests.support.records import build_customer
+from tests.support.transactions import build_bill, build_bill_line
 
 INVALID_FIELDS = [
     ("customer", {"type": "supplier"}),

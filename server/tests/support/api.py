@@ -1,4 +1,4 @@
-"""HTTP helpers: `Api` signs phones in, and `SignedInDevice` sends requests with a token."""
+"""HTTP clients: `Api` signs phones in, and `SignedInDevice` sends requests with a token."""
 
 import itertools
 import json

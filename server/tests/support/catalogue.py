@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from tests.support import records
+from tests.support import records, transactions
 from tests.support.api import Json, SignedInDevice
 
 MUTABLE_TYPES = ("shop", "category", "product", "batch", "customer", "openingBalance")
@@ -26,8 +26,8 @@ class Catalogue:
     batch: Json
 
     def build_bill(self, author: SignedInDevice, **fields: object) -> Json:
-        line = records.build_bill_line(self.batch)
-        return records.build_bill(author, [line], self.customer) | fields
+        line = transactions.build_bill_line(self.batch)
+        return transactions.build_bill(author, [line], self.customer) | fields
 
 
 def build_records_by_type(author: SignedInDevice) -> dict[str, Json]:
@@ -36,8 +36,8 @@ def build_records_by_type(author: SignedInDevice) -> dict[str, Json]:
     product = records.build_product(author, category)
     batch = records.build_batch(author, product)
     customer = records.build_customer(author)
-    bill = records.build_bill(author, [records.build_bill_line(batch)], customer)
-    payment = records.build_payment(author, customer)
+    bill = transactions.build_bill(author, [transactions.build_bill_line(batch)], customer)
+    payment = transactions.build_payment(author, customer)
     all_records = [
         records.build_shop(author),
         category,
@@ -45,13 +45,13 @@ def build_records_by_type(author: SignedInDevice) -> dict[str, Json]:
         batch,
         customer,
         records.build_opening_balance(author, customer),
-        records.build_stock_movement(author, batch),
+        transactions.build_stock_movement(author, batch),
         bill,
         payment,
-        records.build_return(author, bill),
-        records.build_refund(author, customer),
-        records.build_cancellation(author, bill),
-        records.build_void(author, payment),
+        transactions.build_return(author, bill),
+        transactions.build_refund(author, customer),
+        transactions.build_cancellation(author, bill),
+        transactions.build_void(author, payment),
     ]
     return {record["type"]: record for record in all_records}
 

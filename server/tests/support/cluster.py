@@ -1,4 +1,4 @@
-"""A throwaway PostgreSQL cluster, which a test may crash."""
+"""A temporary PostgreSQL cluster, which a test may crash."""
 
 import os
 import shutil

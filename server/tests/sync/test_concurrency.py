@@ -7,7 +7,8 @@ import pytest
 
 from tests.support.api import get_error
 from tests.support.concurrency import map_in_parallel, wait_for_blocked_connections
-from tests.support.records import build_cancellation, build_customer, build_payment
+from tests.support.records import build_customer
+from tests.support.transactions import build_cancellation, build_payment
 
 
 @pytest.fixture

@@ -3,13 +3,8 @@ import pytest
 from sugi.sync.schemas import PullResponse
 from tests.support.api import get_error
 from tests.support.catalogue import build_records_by_type
-from tests.support.records import (
-    build_bill,
-    build_bill_line,
-    build_customer,
-    build_edit,
-    build_payment,
-)
+from tests.support.records import build_customer, build_edit
+from tests.support.transactions import build_bill, build_bill_line, build_payment
 
 
 def push_customers(owner, customer_count):

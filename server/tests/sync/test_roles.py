@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.catalogue import RECORD_TYPES, build_records_by_type
-from tests.support.records import build_customer, build_edit, build_payment
+from tests.support.records import build_customer, build_edit
+from tests.support.transactions import build_payment
 
 STAFF_TYPES = ("customer", "bill", "payment")
 FORBIDDEN = {0: "forbidden_for_role"}

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.catalogue import RECORD_TYPES, build_records_by_type
-from tests.support.records import build_cancellation, build_edit
+from tests.support.records import build_edit
+from tests.support.transactions import build_cancellation
 
 TYPES_WITHOUT_REFERENCES = ("shop", "category", "customer")
 

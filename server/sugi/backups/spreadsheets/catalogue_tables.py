@@ -3,7 +3,13 @@
 from collections.abc import Iterator
 
 from sugi.backups.snapshot import Snapshot
-from sugi.backups.spreadsheets.columns import Column, Row, convert_to_date, convert_to_rupees
+from sugi.backups.spreadsheets.columns import (
+    Column,
+    Row,
+    convert_to_date,
+    convert_to_rupees,
+    convert_to_units,
+)
 from sugi.backups.spreadsheets.lookups import Lookups
 from sugi.records.sums import OUTSTANDING, STOCK
 
@@ -34,7 +40,7 @@ def generate_stock_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Row]:
                 Column.PRODUCT: product.name,
                 Column.BATCH: batch.batch_number,
                 Column.EXPIRY: convert_to_date(batch.expiry_date),
-                Column.STOCK: quantity_milli / 1000,
+                Column.STOCK: convert_to_units(quantity_milli),
                 Column.UNIT: product.unit,
                 Column.COST: convert_to_rupees(batch.cost_paise),
                 Column.MRP: convert_to_rupees(batch.mrp_paise),

@@ -15,7 +15,7 @@ class Style(NamedTuple):
 
 TEXT = Style(18, "@")
 LONG_TEXT = Style(32, "@")
-DAY = Style(14, "dd-mm-yyyy")
+SHORT_DATE = Style(14, "dd-mm-yyyy")
 MONEY = Style(16, "#,##0.00")
 NUMBER = Style(14, "General")
 
@@ -30,9 +30,9 @@ class Column(Enum):
     COST = ("खरेदी दर / Cost", MONEY)
     CREDIT_NOTE = ("क्रेडिट नोट / Credit note", TEXT)
     CUSTOMER = ("ग्राहक / Customer", LONG_TEXT)
-    DATE = ("तारीख / Date", DAY)
+    DATE = ("तारीख / Date", SHORT_DATE)
     DISCOUNT = ("सूट / Discount", MONEY)
-    EXPIRY = ("मुदत / Expiry", DAY)
+    EXPIRY = ("मुदत / Expiry", SHORT_DATE)
     GST_RATE = ("GST %", NUMBER)
     GSTIN = ("GSTIN", TEXT)
     HSN = ("HSN", TEXT)
@@ -64,6 +64,10 @@ Row: TypeAlias = Mapping[Column, str | float | date | None]
 
 def convert_to_rupees(paise: int | None) -> float | None:
     return None if paise is None else paise / 100
+
+
+def convert_to_units(quantity_milli: int) -> float:
+    return quantity_milli / 1000
 
 
 def convert_to_date(value: str | None) -> date | str | None:

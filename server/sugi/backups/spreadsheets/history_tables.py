@@ -3,7 +3,13 @@
 from collections.abc import Iterator
 
 from sugi.backups.snapshot import Snapshot
-from sugi.backups.spreadsheets.columns import Column, Row, convert_to_date, convert_to_rupees
+from sugi.backups.spreadsheets.columns import (
+    Column,
+    Row,
+    convert_to_date,
+    convert_to_rupees,
+    convert_to_units,
+)
 from sugi.backups.spreadsheets.lookups import Lookups
 from sugi.records.immutable import BillRecord, PaymentRecord, RefundRecord, SalesReturnRecord
 
@@ -18,7 +24,7 @@ def generate_bill_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Row]:
             Column.BILL_NUMBER: bill.number,
             Column.CUSTOMER: bill.buyer.name if bill.buyer else None,
             Column.TOTAL: convert_to_rupees(bill.total_paise),
-            Column.STATUS: lookups.get_status(bill.id),
+            Column.STATUS: lookups.get_status_label(bill.id),
             Column.BILL_TYPE: BILL_TYPE_LABELS[bill.bill_type],
             Column.GSTIN: bill.buyer.gstin if bill.buyer else None,
             Column.DISCOUNT: convert_to_rupees(bill.discount_paise),
@@ -38,11 +44,11 @@ def generate_bill_line_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Ro
                 Column.BILL_NUMBER: bill.number,
                 Column.PRODUCT: line.name,
                 Column.BATCH: line.batch_number,
-                Column.QUANTITY: line.quantity_milli / 1000,
+                Column.QUANTITY: convert_to_units(line.quantity_milli),
                 Column.RATE: convert_to_rupees(line.rate_paise),
                 Column.GST_RATE: line.gst_rate,
                 Column.AMOUNT: convert_to_rupees(line.amount_paise),
-                Column.STATUS: lookups.get_status(bill.id),
+                Column.STATUS: lookups.get_status_label(bill.id),
             }
 
 
@@ -51,7 +57,7 @@ def generate_payment_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Row]
         yield {
             **build_money_row(payment, lookups),
             Column.UPI_REFERENCE: payment.upi_reference,
-            Column.STATUS: lookups.get_status(payment.id),
+            Column.STATUS: lookups.get_status_label(payment.id),
         }
 
 
@@ -77,7 +83,7 @@ def generate_return_rows(snapshot: Snapshot, lookups: Lookups) -> Iterator[Row]:
                 Column.CREDIT_NOTE: sales_return.number,
                 Column.CUSTOMER: lookups.get_customer_name(sales_return.customer_id),
                 Column.PRODUCT: lookups.products[line.product_id].name,
-                Column.QUANTITY: line.quantity_milli / 1000,
+                Column.QUANTITY: convert_to_units(line.quantity_milli),
                 Column.AMOUNT: convert_to_rupees(line.amount_paise),
-                Column.STATUS: lookups.get_status(sales_return.bill_id),
+                Column.STATUS: lookups.get_status_label(sales_return.bill_id),
             }

@@ -1,4 +1,4 @@
-"""What the spreadsheets look up by id. It grows with the catalogue, not with the bills."""
+"""Records by id for the spreadsheets. Memory use grows with the catalogue, not with the bills."""
 
 from sugi.backups.snapshot import Snapshot
 from sugi.records.immutable import BillCancellationRecord, PaymentVoidRecord
@@ -21,5 +21,5 @@ class Lookups:
     def get_customer_name(self, customer_id: str | None) -> str | None:
         return None if customer_id is None else self.customers[customer_id].name
 
-    def get_status(self, bill_or_payment_id: str) -> str | None:
+    def get_status_label(self, bill_or_payment_id: str) -> str | None:
         return CANCELLED_LABEL if bill_or_payment_id in self._cancelled_ids else None
