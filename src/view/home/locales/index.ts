@@ -7,7 +7,6 @@ export const messages = defineMessages({
     todayCollections: 'Collected today',
     totalOutstanding: 'Total outstanding',
     advances: 'Advances held: {{amount}}',
-    newBill: 'New bill',
     quickPay: 'Quick Pay',
     negativeStock: {
       one: '1 product shows stock below zero.',
@@ -34,7 +33,6 @@ export const messages = defineMessages({
     todayCollections: 'आजची जमा',
     totalOutstanding: 'एकूण उधारी',
     advances: 'आगाऊ जमा: {{amount}}',
-    newBill: 'नवीन बिल',
     quickPay: 'पैसे जमा',
     negativeStock: {
       one: '1 वस्तूचा साठा शून्याखाली गेला आहे.',
@@ -60,7 +58,6 @@ export const messages = defineMessages({
     todayCollections: 'आज की जमा',
     totalOutstanding: 'कुल उधार',
     advances: 'एडवांस जमा: {{amount}}',
-    newBill: 'नया बिल',
     quickPay: 'पैसे जमा',
     negativeStock: {
       one: '{{count}} माल का स्टॉक शून्य से नीचे है।',
@@ -68,7 +65,7 @@ export const messages = defineMessages({
     },
     correctStock: 'स्टॉक ठीक करें',
     recentBills: 'हाल के बिल',
-    noBills: 'अभी कोई बिल नहीं',
+    noBills: 'अभी कोई बिल नहीं है',
     firstProduct: 'पहला माल जोड़ें',
     firstProductHint: 'नाम, दर और GST',
     firstStock: 'उसका स्टॉक जोड़ें',

@@ -54,7 +54,7 @@ export const messages = defineMessages({
     categoriesHint: 'जोड़ें, नाम बदलें या हटाएँ',
     import: 'Excel से लें',
     importHint: 'बहुत सा माल स्टॉक के साथ एक बार में',
-    emptyTitle: 'अभी कोई माल नहीं',
+    emptyTitle: 'अभी कोई माल नहीं है',
     emptyMessage: 'दुकान का माल जोड़ें और स्टॉक व एक्सपायरी एक जगह देखें।',
     staffEmptyMessage: 'मालिक के जोड़ने पर माल यहाँ दिखेगा।',
     showAll: 'सारा माल देखें',

@@ -10,7 +10,6 @@ export const messages = defineMessages({
     emptyTitle: 'No purchases',
     emptyMessage: 'What this customer buys will appear here.',
     emptyRangeMessage: 'Choose other dates above.',
-    newBill: 'New bill',
     notFound: 'Customer not found',
   },
   mr: {
@@ -22,7 +21,6 @@ export const messages = defineMessages({
     emptyTitle: 'खरेदी नाही',
     emptyMessage: 'या ग्राहकाने घेतलेला माल इथे दिसेल.',
     emptyRangeMessage: 'वर दुसऱ्या तारखा निवडा.',
-    newBill: 'नवीन बिल',
     notFound: 'ग्राहक सापडला नाही',
   },
   hi: {
@@ -34,7 +32,6 @@ export const messages = defineMessages({
     emptyTitle: 'कोई खरीद नहीं',
     emptyMessage: 'इस ग्राहक का लिया हुआ माल यहाँ दिखेगा।',
     emptyRangeMessage: 'ऊपर दूसरी तारीखें चुनें।',
-    newBill: 'नया बिल',
     notFound: 'ग्राहक नहीं मिला',
   },
 });

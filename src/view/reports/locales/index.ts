@@ -5,7 +5,6 @@ export const messages = defineMessages({
     title: 'Reports',
     barLabel: '{{period}}: {{amount}}',
     firstUse: 'Your sales will appear here after the first bill.',
-    newBill: 'New bill',
     duesCaption: {
       one: '{{amount}} from 1 customer',
       other: '{{amount}} from {{count}} customers',
@@ -22,7 +21,6 @@ export const messages = defineMessages({
     title: 'अहवाल',
     barLabel: '{{period}}: {{amount}}',
     firstUse: 'पहिल्या बिलानंतर तुमची विक्री इथे दिसेल.',
-    newBill: 'नवीन बिल',
     duesCaption: { one: '1 ग्राहकाकडे {{amount}}', other: '{{count}} ग्राहकांकडे {{amount}}' },
     noDuesCaption: 'कोणाकडेही बाकी नाही',
     purchaseSummaryCaption: 'ग्राहकानुसार आणि प्रकारानुसार',
@@ -36,7 +34,6 @@ export const messages = defineMessages({
     title: 'रिपोर्ट',
     barLabel: '{{period}}: {{amount}}',
     firstUse: 'पहले बिल के बाद आपकी बिक्री यहाँ दिखेगी।',
-    newBill: 'नया बिल',
     duesCaption: { one: '1 ग्राहक पर {{amount}}', other: '{{count}} ग्राहकों पर {{amount}}' },
     noDuesCaption: 'किसी पर बकाया नहीं',
     purchaseSummaryCaption: 'ग्राहक और प्रकार के अनुसार',

@@ -4,7 +4,6 @@ export const messages = defineMessages({
   en: {
     title: 'Shop details',
     intro: 'Changes apply to new bills. Old bills stay as they were printed.',
-    address: 'Address',
     upiId: 'UPI ID',
     upiIdHint: 'For the QR code on bills and in Quick Pay',
     licences: 'Licences',
@@ -21,7 +20,6 @@ export const messages = defineMessages({
   mr: {
     title: 'दुकानाची माहिती',
     intro: 'बदल नवीन बिलांना लागू होतील. जुनी बिले होती तशीच राहतील.',
-    address: 'पत्ता',
     upiId: 'UPI ID',
     upiIdHint: 'बिलावरील आणि पैसे घेतानाच्या QR कोडसाठी',
     licences: 'परवाने',
@@ -38,7 +36,6 @@ export const messages = defineMessages({
   hi: {
     title: 'दुकान की जानकारी',
     intro: 'बदलाव नए बिलों पर लागू होंगे। पुराने बिल वैसे ही रहेंगे।',
-    address: 'पता',
     upiId: 'UPI ID',
     upiIdHint: 'बिल पर और पैसे लेते समय QR कोड के लिए',
     licences: 'लाइसेंस',

@@ -45,7 +45,7 @@ export const messages = defineMessages({
     openingMilli: 'शुरू में',
     receivedMilli: 'आवक',
     soldMilli: 'बिक्री',
-    returnedMilli: 'वापसी',
+    returnedMilli: 'वापस',
     adjustedMilli: 'सुधार',
     closingMilli: 'बचा',
     closingValue: 'बचा स्टॉक, खरीद दर पर',

@@ -1,7 +1,7 @@
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useTranslation } from '~/shared/i18n';
+import { commonMessages, useTranslation } from '~/shared/i18n';
 import { parsePhone } from '~/shared/lib';
 import { useShopStore, useShopValue } from '~/shared/storage';
 import { FormSelectField, FormTextField, MoreDetails, useStateOptions } from '~/shared/ui';
@@ -19,6 +19,7 @@ interface CustomerFieldsProps {
 
 export function CustomerFields({ control, customerId }: CustomerFieldsProps) {
   const t = useTranslation(messages);
+  const translateCommon = useTranslation(commonMessages);
   const { isOwner } = useShopStore();
   const stateOptions = useStateOptions();
   const { errors, defaultValues } = useFormState({ control });
@@ -41,7 +42,7 @@ export function CustomerFields({ control, customerId }: CustomerFieldsProps) {
         control={control}
         name="phone"
         kind="phone"
-        label={t('phone')}
+        label={translateCommon('mobileNumber')}
         hint={otherCustomer && t('phoneInUse', { name: otherCustomer.name })}
         isOptional
       />
@@ -52,14 +53,14 @@ export function CustomerFields({ control, customerId }: CustomerFieldsProps) {
         <FormSelectField
           control={control}
           name="stateCode"
-          label={t('state')}
+          label={translateCommon('state')}
           options={stateOptions}
         />
         <FormTextField
           control={control}
           name="address"
           kind="note"
-          label={t('address')}
+          label={translateCommon('address')}
           isOptional
         />
       </MoreDetails>

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { CustomerRecord } from '~/shared/api';
-import { useTranslation } from '~/shared/i18n';
+import { commonMessages, useTranslation } from '~/shared/i18n';
 import { useShopValue, type ShopStore } from '~/shared/storage';
 import { EmptyState, IconTile, List, ListRow, NoResults, SearchField } from '~/shared/ui';
 
@@ -25,6 +25,7 @@ export interface CustomerPickerProps {
 /** The content of a non-scrolling sheet: search, the customers, and adding a new one. */
 export function CustomerPicker({ onSelect, onSelectWalkIn, order = 'name' }: CustomerPickerProps) {
   const t = useTranslation(messages);
+  const translateCommon = useTranslation(commonMessages);
   const [query, setQuery] = useState('');
   const [isAdding, setIsAdding] = useState(false);
   const customers = useShopValue(
@@ -43,7 +44,7 @@ export function CustomerPicker({ onSelect, onSelectWalkIn, order = 'name' }: Cus
   const walkInRow = onSelectWalkIn && (
     <ListRow
       leading={<IconTile icon="walk-outline" tone="info" shape="circle" />}
-      title={t('walkIn')}
+      title={translateCommon('walkIn')}
       subtitle={t('walkInHint')}
       onPress={onSelectWalkIn}
     />

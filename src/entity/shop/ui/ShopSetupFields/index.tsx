@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { useTranslation } from '~/shared/i18n';
+import { commonMessages, useTranslation } from '~/shared/i18n';
 import { parseBillPrefix } from '~/shared/lib';
 import { FormSelectField, FormTextField, useStateOptions } from '~/shared/ui';
 
@@ -14,6 +14,7 @@ interface ShopSetupFieldsProps {
 /** The fields that Shop setup and Shop details share. Needs an enclosing `FormProvider`. */
 export function ShopSetupFields({ formatNextBillNumber }: ShopSetupFieldsProps) {
   const t = useTranslation(messages);
+  const translateCommon = useTranslation(commonMessages);
   const stateOptions = useStateOptions();
   const { control } = useFormContext<ShopSetupInput>();
   const billPrefix = parseBillPrefix(useWatch({ control, name: 'billPrefix' }));
@@ -32,7 +33,7 @@ export function ShopSetupFields({ formatNextBillNumber }: ShopSetupFieldsProps) 
       <FormSelectField
         control={control}
         name="stateCode"
-        label={t('state')}
+        label={translateCommon('state')}
         options={stateOptions}
       />
       <FormTextField

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { billMessages } from '~/entity/bill';
 import { isCustomerArchived } from '~/entity/customer';
 import { useAccount } from '~/entity/ledger';
 import type { CustomerRecord } from '~/shared/api';
@@ -15,6 +16,7 @@ import { Timeline } from '../Timeline';
 
 export function CustomerScreen({ customer }: { customer: CustomerRecord }) {
   const t = useTranslation(messages);
+  const translateBill = useTranslation(billMessages);
   const store = useShopStore();
   const accountQuery = useAccount(customer.id);
   const [isQuickPayOpen, setIsQuickPayOpen] = useState(false);
@@ -32,7 +34,7 @@ export function CustomerScreen({ customer }: { customer: CustomerRecord }) {
         <Button
           variant="secondary"
           className="flex-1"
-          label={t('newBill')}
+          label={translateBill('newBill')}
           onPress={() => router.navigate(`/bills/new?customerId=${customer.id}`)}
         />
       )}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { billMessages } from '~/entity/bill';
 import { useFormatter, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
 import { Button, IconButton, TabScreen, useToday } from '~/shared/ui';
@@ -16,6 +17,7 @@ import { TodayCard } from '../TodayCard';
 
 export function HomeView() {
   const t = useTranslation(messages);
+  const translateBill = useTranslation(billMessages);
   const { formatWeekdayDate } = useFormatter();
   const today = useToday();
   const { shop } = useShopStore();
@@ -36,7 +38,7 @@ export function HomeView() {
       <View className="flex-row gap-3">
         <Button
           icon="add"
-          label={t('newBill')}
+          label={translateBill('newBill')}
           onPress={() => router.navigate('/bills/new')}
           className="flex-1"
         />

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import { billMessages } from '~/entity/bill';
 import { readPurchaseHistory, ReportResult, useReportQuery } from '~/entity/report';
 import { useTranslation } from '~/shared/i18n';
 import type { DateRange } from '~/shared/lib';
@@ -14,6 +15,7 @@ import { PurchaseList } from '../PurchaseList';
 
 export function PurchaseHistoryView() {
   const t = useTranslation(messages);
+  const translateBill = useTranslation(billMessages);
   const { customerId } = useLocalSearchParams<{ customerId: string }>();
   const customerName = useShopStore().catalogue.customer.get(customerId)?.name;
   const [range, setRange] = useState<DateRange | null>(null);
@@ -36,7 +38,7 @@ export function PurchaseHistoryView() {
     <EmptyState icon="bag-outline" title={t('emptyTitle')} message={t('emptyMessage')}>
       <Button
         icon="add"
-        label={t('newBill')}
+        label={translateBill('newBill')}
         onPress={() => router.navigate(`/bills/new?customerId=${customerId}`)}
       />
     </EmptyState>

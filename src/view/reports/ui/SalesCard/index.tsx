@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 
+import { billMessages } from '~/entity/bill';
 import {
   getSales,
   getSalesPath,
@@ -26,6 +27,7 @@ interface SalesCardProps {
 
 function EmptyChart({ isFirstUse }: { isFirstUse: boolean }) {
   const t = useTranslation(messages);
+  const translateBill = useTranslation(billMessages);
   const translateReport = useTranslation(reportMessages);
   return (
     <View className="min-h-[172px] items-center justify-center gap-2 pt-2">
@@ -36,7 +38,7 @@ function EmptyChart({ isFirstUse }: { isFirstUse: boolean }) {
       {isFirstUse && (
         <Button
           icon="add"
-          label={t('newBill')}
+          label={translateBill('newBill')}
           onPress={() => router.navigate('/bills/new')}
           className="self-stretch"
         />

@@ -54,7 +54,7 @@ export function ShopDetailsView() {
           control={control}
           name="address"
           kind="note"
-          label={t('address')}
+          label={translateCommon('address')}
           isOptional
         />
         <FormTextField
