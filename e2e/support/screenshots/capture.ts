@@ -22,7 +22,7 @@ function defineCaptures(job: CaptureJob): void {
 
   for (const language of job.language) {
     test.describe(language, () => {
-      test.use({ language, deviceScaleFactor: job.scale });
+      test.use({ language, deviceScaleFactor: job.scale, colorScheme: job.scheme[0] });
 
       for (const screen of screens) {
         test(screen.name, async ({ app, page, device, shops }) => {
@@ -32,6 +32,8 @@ function defineCaptures(job: CaptureJob): void {
           for (const size of job.size) {
             await page.setViewportSize(parseViewport(size));
             for (const colorScheme of job.scheme) {
+              // Chromium drops the change event if a render reads the media query during the switch.
+              await waitForStableLayout(page);
               await page.emulateMedia({ colorScheme });
               await waitForStableLayout(page);
               const path = `screenshots/${screen.name}.${language}.${colorScheme}.${size}${suffix}.png`;
