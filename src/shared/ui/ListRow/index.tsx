@@ -37,10 +37,10 @@ export function ListRow({
     <>
       {row.leading}
       <View className="flex-1">
-        <Text variant="bodyStrong" color={row.titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={row.titleColor} numberOfLines={4}>
           {row.title}
         </Text>
-        <TextSlot variant="caption" color="secondary" numberOfLines={2}>
+        <TextSlot variant="caption" color="secondary" numberOfLines={3}>
           {row.subtitle}
         </TextSlot>
       </View>

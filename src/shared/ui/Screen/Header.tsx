@@ -35,7 +35,7 @@ export function Header({ title, actions, hasBackButton = true, onBack }: HeaderP
       </View>
       <View className="shrink grow px-1">
         {title ? (
-          <Text role="heading" variant="subheading" numberOfLines={1} className="text-center">
+          <Text role="heading" variant="subheading" numberOfLines={2} className="text-center">
             {title}
           </Text>
         ) : null}

@@ -16,6 +16,7 @@ interface CustomerRowProps {
   subtitle?: ReactNode;
   /** Replaces the word under the amount. */
   valueCaption?: string;
+  /** A row with an action omits the avatar, so that the name has enough width. */
   action?: ReactNode;
 }
 
@@ -27,7 +28,7 @@ export function CustomerRow({ customer, subtitle, valueCaption, ...props }: Cust
   return (
     <ListRow
       {...props}
-      leading={<Avatar name={customer.name} />}
+      leading={props.action ? undefined : <Avatar name={customer.name} />}
       title={customer.name}
       subtitle={subtitle ?? formatCustomerCaption(customer)}
       value={

@@ -39,10 +39,10 @@ export function AgeBands({ dues, selectedBand, onChange }: AgeBandsProps) {
             role="checkbox"
             aria-checked={band === selectedBand}
             onPress={() => onChange(band === selectedBand ? null : band)}
-            className={`min-h-12 w-1/2 rounded-xl border px-2 py-0.5 ${band === selectedBand ? 'border-primary bg-background' : 'border-surface bg-surface'}`}>
+            className={`min-h-12 min-w-[50%] grow rounded-xl border px-2 py-0.5 ${band === selectedBand ? 'border-primary bg-background' : 'border-surface bg-surface'}`}>
             <View className="flex-row items-center gap-1.5">
               <View className="h-2 w-2 rounded-full" style={{ backgroundColor }} />
-              <Text variant="caption" color="secondary" className="flex-1">
+              <Text variant="caption" color="secondary">
                 {t(band)}
               </Text>
             </View>

@@ -29,7 +29,7 @@ export function StockAlerts() {
             onPress={() => router.navigate(`/products?filter=${status}`)}
             className="flex-1 flex-row items-center gap-3">
             <Icon name={icon} size={24} color={statusCounts[status] > 0 ? color : 'secondary'} />
-            <View className="flex-1">
+            <View className="flex-1 self-start">
               <Text variant="heading">{formatCount(statusCounts[status])}</Text>
               <Text variant="caption" color="secondary">
                 {translateStatus(status)}
