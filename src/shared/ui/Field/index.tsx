@@ -38,7 +38,7 @@ export function Field({
         {isOptional && <Text variant="caption" color="secondary">{` (${t('optional')})`}</Text>}
       </Text>
       {children}
-      <View aria-live="polite" className="min-h-7 pb-1.5 pt-px">
+      <View aria-live="polite" className="min-h-[30px] pb-1.5 pt-[3px]">
         {error ? (
           <Text role="alert" variant="caption" color="danger">
             {isErrorKey(error) ? translateError(error) : error}

@@ -20,7 +20,12 @@ export function CustomerGuard({ customerId, children }: CustomerGuardProps): Rea
   if (customer) return children(customer);
   return (
     <Screen>
-      <EmptyState icon="person-outline" title={t('notFound')} message={t('notFoundMessage')} />
+      <EmptyState
+        icon="person-outline"
+        tone="secondary"
+        title={t('notFound')}
+        message={t('notFoundMessage')}
+      />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export function UpiQrCard({ amountPaise }: { amountPaise: number }) {
       <View className="flex-1 gap-1">
         <View>
           <Text variant="captionStrong">{t('scanToPay')}</Text>
-          {amountPaise > 0 && <Amount paise={amountPaise} variant="subheading" />}
+          {amountPaise > 0 && <Amount paise={amountPaise} variant="heading" />}
         </View>
         <Text variant="caption">{upiId}</Text>
         <Text variant="caption" color="secondary">

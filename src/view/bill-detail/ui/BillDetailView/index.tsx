@@ -31,6 +31,7 @@ export function BillDetailView() {
           ) : (
             <EmptyState
               icon="receipt-outline"
+              tone="secondary"
               title={t('notFoundTitle')}
               message={t('notFoundMessage')}>
               <Button label={t('allBills')} onPress={() => router.dismissTo('/bills')} />

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { billMessages, type BillCredit, type BillDetails } from '~/entity/bill';
-import { formatBalance, formatTimelineTitle } from '~/entity/ledger';
+import { EntryIcon, formatBalance, formatTimelineTitle } from '~/entity/ledger';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
-import { Amount, IconTile, ListRow, SectionHeader, ValueRow } from '~/shared/ui';
+import { Amount, ListRow, SectionHeader, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
 
@@ -33,7 +33,7 @@ export function BillPayments({ details, credits, duePaise }: BillPaymentsProps) 
       {credits.map((credit) => (
         <ListRow
           key={credit.entry.id}
-          leading={<IconTile icon="arrow-down" shape="circle" />}
+          leading={<EntryIcon type={credit.entry.type} />}
           title={formatTimelineTitle(credit, language)}
           subtitle={describeCredit(credit)}
           value={<Amount paise={credit.amountPaise} color="primary" />}

@@ -2,28 +2,18 @@ import { router } from 'expo-router';
 
 import { getBillPath } from '~/entity/bill';
 import {
+  EntryIcon,
   formatTimelineTitle,
   type Account,
-  type AccountEntry,
   type PaymentKey,
   type TimelineItem,
 } from '~/entity/ledger';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney, joinDetails } from '~/shared/lib';
-import { Amount, IconTile, ListRow, type IconName, type Tone } from '~/shared/ui';
+import { Amount, ListRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { formatEntryDetail } from '../../model/formatEntryDetail';
-
-const ENTRY_ICONS: Record<AccountEntry['type'], { icon: IconName; tone: Tone }> = {
-  opening: { icon: 'book-outline', tone: 'warning' },
-  bill: { icon: 'receipt-outline', tone: 'danger' },
-  payment: { icon: 'arrow-down', tone: 'primary' },
-  salesReturn: { icon: 'return-down-back', tone: 'info' },
-  refund: { icon: 'arrow-up', tone: 'warning' },
-  billCancellation: { icon: 'close', tone: 'secondary' },
-  paymentVoid: { icon: 'close', tone: 'secondary' },
-};
 
 interface TimelineRowProps {
   account: Account;
@@ -36,7 +26,6 @@ export function TimelineRow({ account, item, onOpenPayment }: TimelineRowProps) 
   const language = useLanguage();
   const { formatDayMonth } = useFormatter();
   const { entry, changePaise, balancePaise, isRevoked } = item;
-  const { icon, tone } = ENTRY_ICONS[entry.type];
   const detail = formatEntryDetail(account, item, language);
   const amountColor = changePaise < 0 ? 'primary' : 'foreground';
 
@@ -51,7 +40,7 @@ export function TimelineRow({ account, item, onOpenPayment }: TimelineRowProps) 
   return (
     <ListRow
       testID="timeline-row"
-      leading={<IconTile shape="circle" icon={icon} tone={isRevoked ? 'secondary' : tone} />}
+      leading={<EntryIcon type={entry.type} isRevoked={isRevoked} />}
       title={formatTimelineTitle(item, language)}
       titleColor={isRevoked ? 'secondary' : undefined}
       subtitle={joinDetails([formatDayMonth(entry.date), detail])}

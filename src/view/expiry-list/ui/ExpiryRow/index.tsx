@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
-import { CategoryIcon, formatBatchLabel } from '~/entity/product';
+import { CategoryIcon, ExpiryBadge, formatBatchLabel } from '~/entity/product';
 import { reportMessages } from '~/entity/report';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
-import { ListRow } from '~/shared/ui';
+import { ListRow, Text } from '~/shared/ui';
 
 import type { ExpiringBatch } from '../../api/listExpiringBatches';
 
@@ -17,7 +18,14 @@ export function ExpiryRow({ row }: { row: ExpiringBatch }) {
     <ListRow
       leading={<CategoryIcon categoryId={product.categoryId} />}
       title={product.name}
-      subtitle={`${formatter.formatDate(expiryDate)} · ${formatBatchLabel(batch.batchNumber, language)}`}
+      subtitle={
+        <View>
+          <Text variant="caption" color="secondary">
+            {formatter.formatDate(expiryDate)} · {formatBatchLabel(batch.batchNumber, language)}
+          </Text>
+          <ExpiryBadge expiryDate={expiryDate} />
+        </View>
+      }
       value={formatter.formatQuantityWithUnit(stockMilli, product.unit)}
       valueCaption={valuePaise === null ? t('noCost') : formatMoney(valuePaise)}
       onPress={() => router.navigate(`/batches/${batch.id}`)}

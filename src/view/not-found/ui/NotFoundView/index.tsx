@@ -9,7 +9,7 @@ export function NotFoundView() {
   const t = useTranslation(messages);
   return (
     <Screen>
-      <EmptyState icon="compass-outline" title={t('title')} message={t('message')}>
+      <EmptyState icon="compass-outline" tone="secondary" title={t('title')} message={t('message')}>
         <Button label={t('goHome')} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>

@@ -9,7 +9,7 @@ import {
 } from '~/entity/product';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { useShopStore } from '~/shared/storage';
-import { Button, IconButton, Screen, SectionHeader, useToast, ValueRow } from '~/shared/ui';
+import { Button, Card, IconButton, Screen, SectionHeader, useToast, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { BatchList } from '../BatchList';
@@ -56,16 +56,19 @@ export function ProductDetail({ stock }: { stock: ProductStock }) {
       <BatchList stock={stock} />
       <View>
         <SectionHeader size="large" title={t('details')} />
-        <ValueRow label={t('name')} value={product.name} />
-        <ValueRow label={t('category')} value={getCategoryName(category, language)} />
-        {product.manufacturer && (
-          <ValueRow label={t('manufacturer')} value={product.manufacturer} />
-        )}
-        {product.hsn && <ValueRow label={t('hsn')} value={product.hsn} />}
-        <ValueRow
-          label={t('lowStockLevel')}
-          value={formatQuantityWithUnit(product.lowStockLevelMilli, product.unit)}
-        />
+        <Card>
+          {' '}
+          <ValueRow label={t('name')} value={product.name} />
+          <ValueRow label={t('category')} value={getCategoryName(category, language)} />
+          {product.manufacturer && (
+            <ValueRow label={t('manufacturer')} value={product.manufacturer} />
+          )}
+          {product.hsn && <ValueRow label={t('hsn')} value={product.hsn} />}
+          <ValueRow
+            label={t('lowStockLevel')}
+            value={formatQuantityWithUnit(product.lowStockLevelMilli, product.unit)}
+          />
+        </Card>
       </View>
       {store.isOwner && !isArchived && <RemoveButton product={product} />}
     </Screen>
