@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 
-import { commonMessages, useTranslation } from '~/shared/i18n';
+import { useTranslation } from '~/shared/i18n';
 
 import { Button } from '../Button';
+import { messages } from '../locales';
 import { Dialog } from '../Overlay/Dialog';
 import { Text } from '../Text';
 import { resolveConfirmation, useConfirmStore } from './requestConfirmation';
 
 export function ConfirmDialog() {
-  const t = useTranslation(commonMessages);
+  const t = useTranslation(messages);
   const request = useConfirmStore((state) => state.request);
   if (!request) return null;
   return (
@@ -21,7 +22,7 @@ export function ConfirmDialog() {
           onPress={() => resolveConfirmation(true)}
         />
         <Button
-          label={request.cancelLabel ?? t('back')}
+          label={request.cancelLabel ?? t('dismiss')}
           variant="text"
           onPress={() => resolveConfirmation(false)}
         />

@@ -33,7 +33,7 @@ export const messages = defineMessages({
     import: 'Excel मधून घ्या',
     importHint: 'बराच माल साठ्यासह एकाच वेळी',
     emptyTitle: 'अजून एकही माल नाही',
-    emptyMessage: 'दुकानातील माल जोडा आणि साठा व मुदत एकाच ठिकाणी पहा.',
+    emptyMessage: 'माल जोडा आणि साठा व मुदत एकाच ठिकाणी पहा.',
     staffEmptyMessage: 'मालकांनी माल जोडल्यावर तो इथे दिसेल.',
     showAll: 'सर्व माल पहा',
     lowStockEmpty: 'कोणताही साठा कमी नाही',
