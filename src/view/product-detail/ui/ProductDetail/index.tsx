@@ -57,7 +57,6 @@ export function ProductDetail({ stock }: { stock: ProductStock }) {
       <View>
         <SectionHeader size="large" title={t('details')} />
         <Card>
-          {' '}
           <ValueRow label={t('name')} value={product.name} />
           <ValueRow label={t('category')} value={getCategoryName(category, language)} />
           {product.manufacturer && (
