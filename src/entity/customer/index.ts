@@ -2,6 +2,7 @@ export * from './core';
 export { parseCustomerQuery } from './model/parseCustomerQuery';
 export { CustomerFields } from './ui/CustomerFields';
 export { CustomerGuard } from './ui/CustomerGuard';
+export { CustomerNotFound } from './ui/CustomerNotFound';
 export { CustomerPicker } from './ui/CustomerPicker';
 export { CustomerPickerSheet } from './ui/CustomerPickerSheet';
 export { CustomerRow } from './ui/CustomerRow';

@@ -10,7 +10,6 @@ export const messages = defineMessages({
     emptyTitle: 'No purchases',
     emptyMessage: 'What this customer buys will appear here.',
     emptyRangeMessage: 'Choose other dates above.',
-    notFound: 'Customer not found',
   },
   mr: {
     title: 'खरेदीचा इतिहास',
@@ -21,7 +20,6 @@ export const messages = defineMessages({
     emptyTitle: 'खरेदी नाही',
     emptyMessage: 'या ग्राहकाने घेतलेला माल इथे दिसेल.',
     emptyRangeMessage: 'वर दुसऱ्या तारखा निवडा.',
-    notFound: 'ग्राहक सापडला नाही',
   },
   hi: {
     title: 'खरीद का इतिहास',
@@ -32,6 +30,5 @@ export const messages = defineMessages({
     emptyTitle: 'कोई खरीद नहीं',
     emptyMessage: 'इस ग्राहक का लिया हुआ माल यहाँ दिखेगा।',
     emptyRangeMessage: 'ऊपर दूसरी तारीखें चुनें।',
-    notFound: 'ग्राहक नहीं मिला',
   },
 });

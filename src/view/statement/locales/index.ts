@@ -6,20 +6,17 @@ export const messages = defineMessages({
     advance: 'Advance {{amount}}',
     emptyTitle: 'No entries in these dates',
     emptyMessage: 'Choose other dates to see bills and payments.',
-    customerMissing: 'This customer is not on this phone',
   },
   mr: {
     balance: 'बाकी {{amount}}',
     advance: 'आगाऊ {{amount}}',
     emptyTitle: 'या तारखांमध्ये नोंद नाही',
     emptyMessage: 'बिले आणि जमा पाहण्यासाठी दुसऱ्या तारखा निवडा.',
-    customerMissing: 'हा ग्राहक या फोनमध्ये नाही',
   },
   hi: {
     balance: 'बकाया {{amount}}',
     advance: 'एडवांस {{amount}}',
     emptyTitle: 'इन तारीखों में कोई एंट्री नहीं',
     emptyMessage: 'बिल और जमा देखने के लिए दूसरी तारीखें चुनें।',
-    customerMissing: 'यह ग्राहक इस फ़ोन में नहीं है',
   },
 });

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { billMessages } from '~/entity/bill';
+import { CustomerNotFound } from '~/entity/customer';
 import { readPurchaseHistory, ReportResult, useReportQuery } from '~/entity/report';
 import { useTranslation } from '~/shared/i18n';
 import type { DateRange } from '~/shared/lib';
@@ -24,13 +25,7 @@ export function PurchaseHistoryView() {
   );
   const { data } = query;
 
-  if (customerName === undefined) {
-    return (
-      <Screen title={t('title')}>
-        <EmptyState icon="person-outline" tone="secondary" title={t('notFound')} />
-      </Screen>
-    );
-  }
+  if (customerName === undefined) return <CustomerNotFound />;
 
   const emptyState = range ? (
     <EmptyState icon="bag-outline" title={t('emptyTitle')} message={t('emptyRangeMessage')} />

@@ -1,4 +1,4 @@
-import { formatTimelineTitle, type TimelineItem } from '~/entity/ledger';
+import { EntryIcon, formatTimelineTitle, type TimelineItem } from '~/entity/ledger';
 import { useFormatter, useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
 import { Amount, ListRow } from '~/shared/ui';
@@ -11,6 +11,7 @@ export function StatementRow({ item }: { item: TimelineItem }) {
   const { entry, changePaise, balancePaise } = item;
   return (
     <ListRow
+      leading={<EntryIcon type={item.entry.type} isRevoked={item.isRevoked} />}
       title={formatTimelineTitle(item, language)}
       subtitle={formatDate(entry.date)}
       value={

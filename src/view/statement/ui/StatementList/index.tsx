@@ -2,7 +2,7 @@ import { documentMessages, type Statement } from '~/entity/document';
 import { formatBalance } from '~/entity/ledger';
 import { useLanguage, useTranslation } from '~/shared/i18n';
 import { formatMoney } from '~/shared/lib';
-import { Card, EmptyState, List, Text, ValueRow } from '~/shared/ui';
+import { Card, Divider, EmptyState, List, Text, ValueRow } from '~/shared/ui';
 
 import { messages } from '../../locales';
 import { StatementRow } from './StatementRow';
@@ -12,11 +12,12 @@ function StatementSummary({ statement, customerName }: StatementListProps) {
   const language = useLanguage();
   const { openingPaise, debitPaise, creditPaise, closingPaise } = statement;
   return (
-    <Card>
+    <Card className="gap-1">
       <Text variant="subheading">{customerName}</Text>
       <ValueRow label={t('openingBalance')} value={formatBalance(openingPaise, language)} />
       <ValueRow label={t('debit')} value={formatMoney(debitPaise)} />
       <ValueRow label={t('credit')} value={formatMoney(creditPaise)} />
+      <Divider />
       <ValueRow
         isTotal
         label={t('closingBalance')}

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 
+import { CustomerNotFound } from '~/entity/customer';
 import { documentMessages, readStatement } from '~/entity/document';
 import { useTranslation } from '~/shared/i18n';
 import { getFinancialYearRange } from '~/shared/lib';
 import { useShopQuery, useShopStore } from '~/shared/storage';
-import { ChipRow, DateRangeFilter, EmptyState, QueryResult, Screen, Skeleton } from '~/shared/ui';
+import { ChipRow, DateRangeFilter, QueryResult, Screen, Skeleton } from '~/shared/ui';
 
-import { messages } from '../../locales';
 import { StatementActions } from '../StatementActions';
 import { StatementList } from '../StatementList';
 
 export function StatementView({ customerId }: { customerId: string }) {
-  const t = useTranslation(messages);
   const title = useTranslation(documentMessages)('statement');
   const store = useShopStore();
   const customer = store.catalogue.customer.get(customerId);
@@ -20,13 +19,7 @@ export function StatementView({ customerId }: { customerId: string }) {
     readStatement(store, customerId, range)
   );
 
-  if (!customer) {
-    return (
-      <Screen title={title}>
-        <EmptyState icon="person-outline" title={t('customerMissing')} />
-      </Screen>
-    );
-  }
+  if (!customer) return <CustomerNotFound />;
 
   return (
     <Screen
