@@ -60,6 +60,7 @@ export function MailAddressSection({ address, onChanged }: MailAddressSectionPro
           address ? (
             <IconButton
               icon="trash-outline"
+              color="danger"
               accessibilityLabel={t('removeAddress')}
               onPress={() => confirmRemoval(address)}
             />

@@ -45,6 +45,7 @@ export function ImageCard({ kind, icon, isOnline }: ImageCardProps) {
         {fileId ? (
           <IconButton
             icon="trash-outline"
+            color="danger"
             accessibilityLabel={t(`${kind}Remove`)}
             onPress={removeImage}
           />

@@ -37,11 +37,13 @@ export function ExportBillsView() {
           onPress={() => shareBills(selection)}
         />
       }>
-      <Text color="secondary">{t('description')}</Text>
       <ChipRow>
         <DateRangeFilter value={range} onChange={setRange} onClear={() => setRange(null)} />
       </ChipRow>
       <BillExportSummary billCount={billCount} />
+      <Text variant="caption" color="secondary">
+        {t('description')}
+      </Text>
     </Screen>
   );
 }
