@@ -5,7 +5,7 @@ export {
   createTextSchema,
   gstinSchema,
   gstinStateCheck,
-  makeOptional,
+  createOptionalSchema,
   phoneSchema,
   positiveAmountSchema,
   positiveQuantitySchema,

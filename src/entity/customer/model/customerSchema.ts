@@ -7,20 +7,20 @@ import {
   createTextSchema,
   gstinSchema,
   gstinStateCheck,
-  makeOptional,
+  createOptionalSchema,
   phoneSchema,
 } from '~/shared/ui/core';
 
 export const customerSchema = z
   .object({
     name: createTextSchema(),
-    phone: makeOptional(phoneSchema),
-    village: makeOptional(createTextSchema()),
-    openingAmount: makeOptional(amountSchema),
+    phone: createOptionalSchema(phoneSchema),
+    village: createOptionalSchema(createTextSchema()),
+    openingAmount: createOptionalSchema(amountSchema),
     openingKind: z.enum(['dues', 'advance']),
-    gstin: makeOptional(gstinSchema),
+    gstin: createOptionalSchema(gstinSchema),
     stateCode: z.string(),
-    address: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
+    address: createOptionalSchema(createTextSchema(MAX_NOTE_LENGTH)),
   })
   .check(gstinStateCheck)
   .transform(({ openingAmount, openingKind, ...details }) => {

@@ -3,7 +3,7 @@ import { formatAmountInput, MAX_BATCH_NUMBER_LENGTH } from '~/shared/lib';
 import {
   amountSchema,
   createTextSchema,
-  makeOptional,
+  createOptionalSchema,
   positiveAmountSchema,
   positiveQuantitySchema,
 } from '~/shared/ui/core';
@@ -20,14 +20,14 @@ export type ExpiryInput = z.input<typeof expirySchema>;
 export const batchSchema = z.object({
   batchNumber: z.string().trim().max(MAX_BATCH_NUMBER_LENGTH, 'tooLong'),
   expiryDate: expirySchema,
-  costPaise: makeOptional(amountSchema),
-  mrpPaise: makeOptional(positiveAmountSchema),
+  costPaise: createOptionalSchema(amountSchema),
+  mrpPaise: createOptionalSchema(positiveAmountSchema),
 });
 
 export const receiptSchema = batchSchema.extend({
   quantityMilli: positiveQuantitySchema,
-  supplier: makeOptional(createTextSchema()),
-  invoiceNumber: makeOptional(createTextSchema()),
+  supplier: createOptionalSchema(createTextSchema()),
+  invoiceNumber: createOptionalSchema(createTextSchema()),
 });
 
 /** The inverse of `batchSchema`. */

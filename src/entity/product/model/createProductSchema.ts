@@ -5,7 +5,7 @@ import {
   amountSchema,
   createParsedSchema,
   createTextSchema,
-  makeOptional,
+  createOptionalSchema,
   quantitySchema,
 } from '~/shared/ui/core';
 
@@ -19,8 +19,10 @@ export function createProductSchema(invalidHsnMessage: string) {
     salePricePaise: amountSchema,
     gstRate: zGstRate,
     isTaxInclusive: z.boolean(),
-    lowStockLevelMilli: makeOptional(quantitySchema).transform((levelMilli) => levelMilli ?? 0),
-    hsn: makeOptional(createParsedSchema(parseHsn, invalidHsnMessage)),
-    manufacturer: makeOptional(createTextSchema()),
+    lowStockLevelMilli: createOptionalSchema(quantitySchema).transform(
+      (levelMilli) => levelMilli ?? 0
+    ),
+    hsn: createOptionalSchema(createParsedSchema(parseHsn, invalidHsnMessage)),
+    manufacturer: createOptionalSchema(createTextSchema()),
   });
 }

@@ -7,7 +7,7 @@ import {
   createTextSchema,
   gstinSchema,
   gstinStateCheck,
-  makeOptional,
+  createOptionalSchema,
   phoneSchema,
 } from '~/shared/ui/core';
 
@@ -25,7 +25,7 @@ export function createShopSetupSchema(t: Translate) {
     .object({
       name: createTextSchema(),
       phone: phoneSchema,
-      gstin: makeOptional(gstinSchema),
+      gstin: createOptionalSchema(gstinSchema),
       stateCode: z.string(),
       billPrefix: createParsedSchema(parseBillPrefix, t('invalidBillPrefix')),
     })
@@ -34,12 +34,12 @@ export function createShopSetupSchema(t: Translate) {
 
 export function createShopDetailsSchema(t: Translate) {
   return createShopSetupSchema(t).safeExtend({
-    address: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
-    seedLicence: makeOptional(createTextSchema()),
-    fertilizerLicence: makeOptional(createTextSchema()),
-    pesticideLicence: makeOptional(createTextSchema()),
-    upiId: makeOptional(createParsedSchema(parseUpiId, t('invalidUpiId'))),
-    billTerms: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
+    address: createOptionalSchema(createTextSchema(MAX_NOTE_LENGTH)),
+    seedLicence: createOptionalSchema(createTextSchema()),
+    fertilizerLicence: createOptionalSchema(createTextSchema()),
+    pesticideLicence: createOptionalSchema(createTextSchema()),
+    upiId: createOptionalSchema(createParsedSchema(parseUpiId, t('invalidUpiId'))),
+    billTerms: createOptionalSchema(createTextSchema(MAX_NOTE_LENGTH)),
     isComposition: z.boolean(),
     isRoundOffEnabled: z.boolean(),
   });

@@ -16,8 +16,8 @@ interface TaskContext {
 export const useTaskStore = create<{ task: RunningTask | null }>(() => ({ task: null }));
 
 /**
- * Returns a function that runs `work` behind a progress dialog. Cancel and unmount abort the
- * signal; the function then resolves with undefined once `work` has settled.
+ * Returns a function that runs `operation` behind a progress dialog. Cancel and unmount abort the
+ * signal; the function then resolves with undefined once `operation` has settled.
  */
 export function useCancellableTask() {
   const controllerRef = useRef<AbortController>(null);
@@ -25,7 +25,7 @@ export function useCancellableTask() {
 
   return async function runTask<Result>(
     title: string,
-    work: (context: TaskContext) => Promise<Result>
+    operation: (context: TaskContext) => Promise<Result>
   ): Promise<Result | undefined> {
     const controller = new AbortController();
     const { signal } = controller;
@@ -37,7 +37,7 @@ export function useCancellableTask() {
 
     onProgress(0, 0);
     try {
-      const result = await work({ signal, onProgress });
+      const result = await operation({ signal, onProgress });
       return signal.aborted ? undefined : result;
     } catch (error) {
       if (signal.aborted) return undefined;

@@ -1,4 +1,9 @@
-import { createTextSchema, makeOptional, phoneSchema, positiveQuantitySchema } from '../core';
+import {
+  createTextSchema,
+  createOptionalSchema,
+  phoneSchema,
+  positiveQuantitySchema,
+} from '../core';
 
 describe('field schemas', () => {
   it.each([
@@ -9,12 +14,12 @@ describe('field schemas', () => {
     expect(positiveQuantitySchema.safeParse(text).error?.issues).toMatchObject([{ message }]);
   });
 
-  it('makeOptional converts blank text to null', () => {
-    expect(makeOptional(phoneSchema).parse('  ')).toBeNull();
+  it('createOptionalSchema converts blank text to null', () => {
+    expect(createOptionalSchema(phoneSchema).parse('  ')).toBeNull();
   });
 
-  it('makeOptional validates other text', () => {
-    const result = makeOptional(phoneSchema).safeParse('12345');
+  it('createOptionalSchema validates other text', () => {
+    const result = createOptionalSchema(phoneSchema).safeParse('12345');
     expect(result.error?.issues).toMatchObject([{ message: 'invalidPhone' }]);
   });
 

@@ -4,7 +4,7 @@ import { commonMessages, useTranslation } from '~/shared/i18n';
 
 import { useSingleFlight } from '../hooks/useSingleFlight';
 
-/** Returns a single-flight submit function. If `save` rejects, a toast says so and the input stays. */
+/** Returns a single-flight submit function. If `saveValues` rejects, it shows a toast. */
 export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   saveValues: (values: Output) => unknown

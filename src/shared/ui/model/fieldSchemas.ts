@@ -26,7 +26,7 @@ export function createParsedSchema<Value>(parse: (text: string) => Value | null,
 }
 
 /** Converts blank text to null, and any other text with `schema`. */
-export function makeOptional<Value>(schema: z.ZodType<Value, string>) {
+export function createOptionalSchema<Value>(schema: z.ZodType<Value, string>) {
   return z
     .string()
     .trim()

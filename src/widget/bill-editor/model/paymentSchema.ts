@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { DraftPayment } from '~/entity/bill-draft/core';
 import type { TranslatorOf } from '~/shared/i18n/core';
 import { parseAmount } from '~/shared/lib';
-import { amountSchema, createTextSchema, makeOptional } from '~/shared/ui/core';
+import { amountSchema, createTextSchema, createOptionalSchema } from '~/shared/ui/core';
 
 import type { messages } from '../locales';
 
@@ -14,7 +14,7 @@ export function createPaymentSchema(t: TranslatorOf<typeof messages>, totalPaise
       amountPaise: amountSchema.refine((paise) => paise <= totalPaise, t('overpaid')),
       mode: z.enum(['cash', 'upi', 'split']),
       splitCashPaise: z.string().transform((text) => parseAmount(text) ?? 0),
-      upiReference: makeOptional(createTextSchema()),
+      upiReference: createOptionalSchema(createTextSchema()),
     })
     .refine(
       ({ mode, splitCashPaise, amountPaise }) =>

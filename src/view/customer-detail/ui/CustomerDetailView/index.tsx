@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import { CustomerGuard } from '~/entity/customer';
 
 import { CustomerScreen } from './CustomerScreen';
 
-export function CustomerDetailView({ customerId }: { customerId: string }) {
+export function CustomerDetailView() {
+  const { customerId } = useLocalSearchParams<{ customerId: string }>();
   return (
     <CustomerGuard customerId={customerId}>
       {(customer) => <CustomerScreen customer={customer} />}

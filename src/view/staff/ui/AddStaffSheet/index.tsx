@@ -9,7 +9,7 @@ import {
   Button,
   createTextSchema,
   FormTextField,
-  makeOptional,
+  createOptionalSchema,
   phoneSchema,
   Sheet,
   useFormSubmit,
@@ -19,7 +19,7 @@ import {
 
 import { messages } from '../../locales';
 
-const schema = object({ phone: phoneSchema, name: makeOptional(createTextSchema()) });
+const schema = object({ phone: phoneSchema, name: createOptionalSchema(createTextSchema()) });
 
 export function AddStaffSheet({ onClose }: { onClose: () => void }) {
   const t = useTranslation(messages);

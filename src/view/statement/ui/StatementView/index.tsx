@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { CustomerNotFound } from '~/entity/customer';
@@ -10,7 +11,8 @@ import { ChipRow, DateRangeFilter, QueryResult, Screen, Skeleton } from '~/share
 import { StatementActions } from '../StatementActions';
 import { StatementList } from '../StatementList';
 
-export function StatementView({ customerId }: { customerId: string }) {
+export function StatementView() {
+  const { customerId } = useLocalSearchParams<{ customerId: string }>();
   const title = useTranslation(documentMessages)('statement');
   const store = useShopStore();
   const customer = store.catalogue.customer.get(customerId);

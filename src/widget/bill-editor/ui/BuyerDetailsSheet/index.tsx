@@ -9,7 +9,7 @@ import {
   createTextSchema,
   FormSelectField,
   FormTextField,
-  makeOptional,
+  createOptionalSchema,
   Sheet,
   useFormSubmit,
   useStateOptions,
@@ -21,7 +21,7 @@ import type { EditorSheetProps } from '../../model/EditorProps';
 
 const buyerSchema = z.object({
   name: createTextSchema(),
-  address: makeOptional(createTextSchema(MAX_NOTE_LENGTH)),
+  address: createOptionalSchema(createTextSchema(MAX_NOTE_LENGTH)),
   stateCode: z.string(),
 });
 

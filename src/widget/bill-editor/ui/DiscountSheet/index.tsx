@@ -7,7 +7,7 @@ import {
   amountSchema,
   Button,
   FormTextField,
-  makeOptional,
+  createOptionalSchema,
   Sheet,
   useFormSubmit,
   useZodForm,
@@ -23,7 +23,7 @@ export function DiscountSheet({ editor, onClose }: EditorSheetProps) {
   const { grossPaise } = editor.evaluation;
   const { discountPaise } = editor.draft;
   const discountSchema = amountSchema.refine((paise) => paise <= grossPaise, t('discountTooLarge'));
-  const form = useZodForm(z.object({ discountPaise: makeOptional(discountSchema) }), {
+  const form = useZodForm(z.object({ discountPaise: createOptionalSchema(discountSchema) }), {
     discountPaise: discountPaise > 0 ? formatAmountInput(discountPaise) : '',
   });
   const submitForm = useFormSubmit(form, (values) => {
