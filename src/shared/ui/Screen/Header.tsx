@@ -33,7 +33,7 @@ export function Header({ title, actions, hasBackButton = true, onBack }: HeaderP
           />
         )}
       </View>
-      <View className="shrink grow px-1">
+      <View className="shrink grow p-1">
         {title ? (
           <Text role="heading" variant="subheading" numberOfLines={2} className="text-center">
             {title}
