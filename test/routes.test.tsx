@@ -64,7 +64,7 @@ test('every route of a shop renders without an error or a warning', async () => 
       hasHeading: screen.queryAllByRole('heading').length > 0,
       isLoading: screen.queryAllByRole('progressbar', { name: /^Loading/ }).length > 0,
       crashReports: device.callLog.getState().calls.filter(({ kind }) => kind === 'crashReport'),
-      consoleMessages: [...consoleError.mock.calls, ...consoleWarn.mock.calls],
+      consoleMessages: [...consoleError.mock.calls, ...consoleWarn.mock.calls].flat().map(String),
     }).toEqual({
       pattern,
       hasHeading: true,
