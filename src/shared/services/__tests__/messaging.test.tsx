@@ -16,12 +16,10 @@ const PHONE = '+919876543210';
 const PDF_FILE = { uri: 'file:///KK-O-001.pdf', name: 'KK-O-001.pdf', mimeType: 'application/pdf' };
 
 function setInstalledPackages(packageNames: string[]): void {
-  jest
-    .mocked(Share.isPackageInstalled)
-    .mockImplementation(async (name) => ({
-      isInstalled: packageNames.includes(name),
-      message: '',
-    }));
+  jest.mocked(Share.isPackageInstalled).mockImplementation(async (name) => ({
+    isInstalled: packageNames.includes(name),
+    message: '',
+  }));
 }
 
 beforeEach(() => jest.clearAllMocks());
