@@ -33,6 +33,8 @@ def main() -> None:
         host=arguments.host,
         port=arguments.port,
         log_level="warning",
+        # Above Node's 5 s, so that a test client never reuses a connection that is being closed.
+        timeout_keep_alive=75,
     )
 
 
