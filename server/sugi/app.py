@@ -1,11 +1,11 @@
 """The application factory."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
@@ -43,7 +43,9 @@ ROUTERS = (
     mail_router,
     health_router,
 )
-GZIP_LEVEL = 1
+# A full push allocates about 20,000 containers and frees them by reference count. At the default of
+# 700 the cycle collector traverses them repeatedly, which doubles the time to validate them.
+GC_THRESHOLD = 50_000
 
 
 def create_api() -> FastAPI:
@@ -61,12 +63,12 @@ def create_api() -> FastAPI:
         app.include_router(router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_app(*, settings: Settings, sms_sender: SmsSender, mail_sender: MailSender) -> FastAPI:
+    gc.set_threshold(GC_THRESHOLD)
     app = create_api()
     engine = create_database_engine(settings)
     autocommit_engine = create_database_engine(settings, is_autocommit=True)

@@ -1,7 +1,8 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
+from isal import igzip
 
 from sugi.auth.caller import authenticate_caller
 from sugi.auth.dependencies import AccessClaimsDependency
@@ -30,6 +31,7 @@ async def push_records(
 
 @router.get("/pull", response_model=PullResponse)
 async def pull_records(
+    request: Request,
     since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)],
     claims: AccessClaimsDependency,
     session: SessionDependency,
@@ -47,4 +49,14 @@ async def pull_records(
     if last_sync_at is None or get_current_time() - last_sync_at >= LAST_SYNC_RESOLUTION:
         await update_last_sync(session, shop_id=caller.shop_id, device_id=caller.device_id)
         await session.commit()
-    return Response(content, media_type="application/json")
+    return create_json_response(request, content)
+
+
+def create_json_response(request: Request, content: str) -> Response:
+    """Compress with ISA-L, which is 4 times as fast as the zlib of Starlette's middleware."""
+    body = content.encode()
+    headers = {"Vary": "Accept-Encoding"}
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        body = igzip.compress(body)
+        headers["Content-Encoding"] = "gzip"
+    return Response(body, headers=headers, media_type="application/json")

@@ -101,6 +101,12 @@ def test_a_page_is_compressed(owner):
     assert owner.send_request("GET", "/sync/pull?since=0").headers["Content-Encoding"] == "gzip"
 
 
+def test_a_page_is_plain_for_a_client_without_gzip(owner, client):
+    headers = {"Authorization": f"Bearer {owner.access_token}", "Accept-Encoding": "identity"}
+
+    assert "Content-Encoding" not in client.get("/sync/pull?since=0", headers=headers).headers
+
+
 @pytest.mark.parametrize("query", ["", "since=-1", "since=abc", "since=%00", f"since={10**30}"])
 def test_an_invalid_cursor_is_refused(owner, query):
     assert get_error(owner.send_request("GET", f"/sync/pull?{query}")) == (422, "invalid_request")
