@@ -102,7 +102,7 @@ def test_a_page_is_compressed(owner):
 
 
 def test_a_page_is_plain_for_a_client_without_gzip(owner, client):
-    headers = {"Authorization": f"Bearer {owner.access_token}", "Accept-Encoding": "identity"}
+    headers = {"Authorization": f"Bearer {owner.token}", "Accept-Encoding": "identity"}
 
     assert "Content-Encoding" not in client.get("/sync/pull?since=0", headers=headers).headers
 
